@@ -1,0 +1,39 @@
+import type { Config } from 'tailwindcss';
+import defaults from 'tailwindcss/defaultTheme';
+
+import { palettes } from './theme/palette';
+
+// Only text is sized in rem, so a browser's text size acts as a phone's does.
+const inPixels = (scale: object) =>
+  Object.fromEntries(
+    Object.entries(scale).map(([step, size]: [string, string]) => [
+      step,
+      size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+    ]),
+  );
+
+export default {
+  content: { relative: true, files: ['./{app,components,context,dev}/**/*.{ts,tsx}'] },
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module typings
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight of Inter is a font of its own, so `font-bold` picks a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      black: '#000000',
+      white: '#ffffff',
+      ...Object.fromEntries(Object.keys(palettes.light).map((tone) => [tone, `var(--${tone})`])),
+    },
+    fontFamily: {
+      normal: 'Inter_400Regular',
+      semibold: 'Inter_600SemiBold',
+      bold: 'Inter_700Bold',
+      extrabold: 'Inter_800ExtraBold',
+    },
+    spacing: inPixels(defaults.spacing),
+    borderRadius: inPixels(defaults.borderRadius),
+    extend: { maxWidth: { page: '720px' } },
+  },
+} satisfies Config;
