@@ -1,0 +1,45 @@
+import { uniq } from 'es-toolkit';
+
+import type { Loft } from '@/lib/loft/loft';
+import { broodsOfPair, broodsOfSeason, childrenOf, pairsOfSeason, youngOfBrood } from '@/lib/loft/relations';
+import type { Bird, Brood, Pair } from '@/lib/records';
+import { yearOf } from '@/lib/time/day';
+
+export const seasonOfBird = (bird: Bird): number => (bird.hatchDate ? yearOf(bird.hatchDate) : bird.ringYear);
+
+const youngOf = (loft: Loft, broods: readonly Brood[]) => broods.flatMap(({ id }) => youngOfBrood(loft, id));
+
+const youngWithoutBrood = (loft: Loft, pair: Pair) =>
+  childrenOf(loft, pair.cockId).filter(
+    (bird) =>
+      bird.motherId === pair.henId &&
+      !bird.ancestorOnly &&
+      !loft.get('brood', bird.broodId) &&
+      seasonOfBird(bird) === pair.season,
+  );
+
+export const broodsOfPairIn = (loft: Loft, pair: Pair, season?: number): Brood[] =>
+  broodsOfPair(loft, pair.id).filter((brood) => brood.season === (season ?? brood.season));
+
+/** The young of a pair, in one season or in all. Greyed birds count. */
+export const offspringOfPair = (loft: Loft, pair: Pair, season?: number): Bird[] => [
+  ...youngOf(loft, broodsOfPairIn(loft, pair, season)),
+  ...((season ?? pair.season) === pair.season ? youngWithoutBrood(loft, pair) : []),
+];
+
+export const offspringOfSeason = (loft: Loft, season: number): Bird[] => [
+  ...youngOf(loft, broodsOfSeason(loft, season)),
+  // Two birds can be paired twice in one season.
+  ...uniq(pairsOfSeason(loft, season).flatMap((pair) => youngWithoutBrood(loft, pair))),
+];
+
+/** The pairs formed in a season, and older ones that still bred in it. */
+export const pairsBreedingIn = (loft: Loft, season: number): Pair[] =>
+  uniq([
+    ...pairsOfSeason(loft, season),
+    ...broodsOfSeason(loft, season).flatMap(({ pairId }) => loft.get('pair', pairId) ?? []),
+  ]);
+
+/** Newest first. */
+export const breedingSeasons = (loft: Loft): number[] =>
+  uniq([...pairsOfSeason.keys(loft), ...broodsOfSeason.keys(loft)]).sort((a, b) => b - a);

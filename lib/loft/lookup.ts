@@ -1,0 +1,55 @@
+import type { RecordOf, RecordType } from '@/lib/records';
+
+import type { Loft, View } from './loft';
+
+type Key = string | number | undefined;
+
+export interface Lookup<Found, By extends Key> {
+  /** In no set order. The same array until one of its records changes. */
+  (loft: Loft, key: By | undefined): readonly Found[];
+  keys(loft: Loft): NonNullable<By>[];
+}
+
+const NONE: readonly never[] = [];
+
+/** Builds every declared lookup ahead of its first use, one step each. */
+export const warmUps: ((loft: Loft) => unknown)[] = [];
+
+/** Declares a lookup of live records by key, such as the broods of a pair. Call it at module level. */
+export function lookup<Type extends RecordType, By extends Key>(
+  type: Type,
+  keysOf: (record: RecordOf<Type>) => readonly By[],
+): Lookup<RecordOf<Type>, By> {
+  const distinctKeys = (record: RecordOf<Type> | undefined) =>
+    (record ? keysOf(record) : NONE).filter(
+      (key, place, keys): key is NonNullable<By> => key !== undefined && keys.indexOf(key) === place,
+    );
+
+  const view: View<Type, Map<NonNullable<By>, RecordOf<Type>[]>> = {
+    type,
+    build(records) {
+      const groups = new Map<NonNullable<By>, RecordOf<Type>[]>();
+      for (const record of records) {
+        for (const key of distinctKeys(record)) {
+          const group = groups.get(key);
+          if (group) group.push(record);
+          else groups.set(key, [record]);
+        }
+      }
+      return groups;
+    },
+    follow(groups, before, after) {
+      for (const key of distinctKeys(before)) {
+        const rest = (groups.get(key) ?? []).filter((record) => record !== before);
+        if (rest.length) groups.set(key, rest);
+        else groups.delete(key);
+      }
+      if (after) for (const key of distinctKeys(after)) groups.set(key, [...(groups.get(key) ?? []), after]);
+    },
+  };
+  warmUps.push((loft) => loft.view(view));
+
+  const find = (loft: Loft, key: By | undefined) =>
+    key === undefined ? NONE : (loft.view(view).get(key) ?? NONE);
+  return Object.assign(find, { keys: (loft: Loft) => [...loft.view(view).keys()] });
+}

@@ -1,0 +1,8 @@
+export type Cloud = object;
+
+/** The phone's secure storage. */
+export interface SecretStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type * as en from '../../en/guide/genetics';
+
+export const geneticsPages: typeof en.geneticsPages = {};

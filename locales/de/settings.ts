@@ -1,0 +1,8 @@
+import type * as en from '../en/settings';
+
+export const settings: typeof en.settings = {
+  title: 'Einstellungen',
+  language: 'Sprache',
+  theme: 'Darstellung',
+  themes: { light: 'Hell', dark: 'Dunkel', system: 'Wie das Gerät' },
+};

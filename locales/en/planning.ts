@@ -1,0 +1,1 @@
+export const planning = { title: 'Plan the season' };

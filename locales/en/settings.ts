@@ -1,0 +1,6 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  theme: 'Appearance',
+  themes: { light: 'Light', dark: 'Dark', system: 'Like the phone' },
+};
