@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+
+import { AccessSettings } from '@/components/access/access-settings';
+import { LegalLinks } from '@/components/access/legal';
+import { DisplaySettings } from '@/components/settings/display-settings';
+import { SheetSettings } from '@/components/spreadsheets/sheet-settings';
+import { SyncSettings } from '@/components/sync/sync-settings';
+import { ScrollScreen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/use-wording';
+
+export function SettingsScreen() {
+  const { t } = useWording();
+  return (
+    <ScrollScreen title={t('settings.title')}>
+      <DisplaySettings />
+      <SyncSettings />
+      <SheetSettings />
+      <AccessSettings />
+      <LegalLinks />
+      <Text variant="muted" className="text-center">
+        Pedigeon {Constants.expoConfig?.version}
+      </Text>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,102 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState, type ReactNode } from 'react';
+import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { useEdit } from '@/components/editing/use-edit';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { useDismiss } from '@/components/ui/sheet-stack';
+import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/use-wording';
+import type { Action } from '@/lib/loft/action';
+import type { Saved } from '@/lib/loft/undo';
+import type { Refusal } from '@/lib/text/message';
+
+interface FormSheetProps<Values extends FieldValues, Parsed> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Parsed>;
+  save(values: Parsed): Action;
+  /** The toast after saving; "Saved" unless given. */
+  done?(values: Parsed): string;
+  saveLabel?: string;
+  onSaved?(saved: Saved, values: Parsed): void;
+  /** Offers "Save and add next", and gives the values that the next form starts with. */
+  next?(values: Parsed): Values;
+  /** Offers Delete. */
+  remove?: { action: Action; done?: string; onRemoved?(): void };
+  children: ReactNode;
+}
+
+/** A form that saves through the one write path. Whatever goes wrong, it stays open with what was typed. */
+export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetProps<Values, Parsed>) {
+  const { title, form, save, done, saveLabel, onSaved, next, remove, children } = props;
+  const { t, say } = useWording();
+  const { commit } = useEdit();
+  const dismiss = useDismiss();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [failure, setFailure] = useState<string>();
+  const isSaving = useRef(false);
+
+  function onRefusal(refusal: Refusal) {
+    if (!refusal.field || !(refusal.field in form.getValues())) return setFailure(say(refusal));
+    form.setError(refusal.field as FieldPath<Values>, { message: say(refusal) }, { shouldFocus: true });
+  }
+
+  async function submit(afterwards: (values: Parsed) => void) {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    setFailure(undefined);
+    const saveValid = async (values: Parsed) => {
+      const saved = await commit(save(values), { done: done?.(values) ?? t('common.saved'), onRefusal });
+      if (!saved) return;
+      onSaved?.(saved, values);
+      afterwards(values);
+    };
+    await form
+      .handleSubmit(saveValid)()
+      .finally(() => (isSaving.current = false));
+  }
+
+  async function confirmRemoval() {
+    if (!remove || !(await commit(remove.action, { done: remove.done ?? t('common.deleted'), onRefusal })))
+      return;
+    dismiss();
+    remove.onRemoved?.();
+  }
+
+  const footer = (
+    <>
+      {failure ? <Banner tint="danger" text={failure} /> : null}
+      {/* The faulty field may be scrolled out of view. */}
+      {Object.keys(errors).length > 0 && (
+        <Text className="text-sm text-destructive">{t('common.checkFields')}</Text>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {next && (
+          <Button
+            variant="secondary"
+            label={t('common.saveAndNext')}
+            className="max-w-full grow"
+            onPress={() => submit((values) => form.reset(next(values)))}
+          />
+        )}
+        <Button
+          label={saveLabel ?? t('common.save')}
+          className="max-w-full grow-[3]"
+          onPress={() => submit(dismiss)}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet title={title} hasChanges={isDirty} footer={footer}>
+      {children}
+      {remove && (
+        <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={confirmRemoval} />
+      )}
+    </Sheet>
+  );
+}

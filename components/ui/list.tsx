@@ -1,0 +1,47 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderItem(item: Item): ReactElement | null;
+  /** Tells unlike rows apart, such as headings and cards. */
+  kindOf?(item: Item): string;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  /** No gap between rows. */
+  dense?: boolean;
+  /** The list goes back to its top when this changes, such as a filter. */
+  restartOn?: unknown;
+}
+
+/** The room at the end lets the last row scroll clear of a toast. */
+const PADDING = { paddingHorizontal: 16, paddingBottom: 88 };
+const FROM_THE_TOP = { disabled: true };
+
+/** Draws only the rows in view, however many there are. */
+export function List<Item>(props: ListProps<Item>) {
+  const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+  }, [restartOn]);
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item }) => <View className={dense ? undefined : 'pb-2'}>{renderItem(item)}</View>}
+      ListHeaderComponent={<View className={header ? 'gap-3 py-3' : 'h-2'}>{header}</View>}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      contentContainerStyle={PADDING}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
