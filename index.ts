@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/app/root';
-import { configuredFirebase } from '@/services/firebase';
+import { createConfiguredFirebase } from '@/services/firebase';
 import { phoneServices } from '@/services/phone';
 
 // A store release hands in its `billing` and `media` here: see docs/release.md.
-registerRootComponent(createApp({ ...phoneServices, ...configuredFirebase() }));
+registerRootComponent(createApp({ ...phoneServices, ...createConfiguredFirebase() }));

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
+import { CrashBoundary } from '@/components/transfer/crash-boundary';
 import { Busy } from '@/components/ui/states';
 import { useLoftState } from '@/hooks/use-loft';
 
@@ -15,7 +16,7 @@ const NO_HEADER = { headerShown: false };
 /** The Birds list shows as soon as its own records are read. Every other screen waits for all of them. */
 function ScreenFrame({ name, children }: { name: string; children: ReactNode }) {
   const isReady = useLoftState(({ phase }) => phase === 'open' || name === 'Birds');
-  return isReady ? children : <Busy />;
+  return isReady ? <CrashBoundary>{children}</CrashBoundary> : <Busy />;
 }
 
 function TabStack({ home }: { home: string }) {

@@ -7,11 +7,19 @@ import { BirdsScreen } from './birds/birds';
 import { BroodScreen } from './broods/brood';
 import { BroodsScreen } from './broods/broods';
 import { RingStockScreen } from './broods/ring-stock';
+import { CalendarScreen } from './calendar/calendar';
+import { ContactsScreen } from './more/contacts';
+import { FiguresScreen } from './more/figures';
+import { FinancesScreen } from './more/finances';
 import { GeneticsScreen } from './more/genetics';
+import { HealthScreen } from './more/health';
 import { ImportSheetScreen } from './more/import-sheet';
 import { ExtraScreen, MoreScreen } from './more/more';
+import { PrintScreen } from './more/print';
 import { SettingsScreen } from './more/settings';
 import { SettleScreen } from './more/settle';
+import { ShowScreen } from './more/show';
+import { ShowsScreen } from './more/shows';
 import { TopBirdsScreen } from './more/top-birds';
 import { FindMateScreen } from './pairs/find-mate';
 import { NestBoxesScreen } from './pairs/nest-boxes';
@@ -25,12 +33,20 @@ export const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>
   Brood: BroodScreen,
   Broods: BroodsScreen,
   RingStock: RingStockScreen,
+  Calendar: CalendarScreen,
+  Contacts: ContactsScreen,
+  Figures: FiguresScreen,
+  Finances: FinancesScreen,
   Genetics: GeneticsScreen,
+  Health: HealthScreen,
   ImportSheet: ImportSheetScreen,
   More: MoreScreen,
   Extra: ExtraScreen,
+  Print: PrintScreen,
   Settings: SettingsScreen,
   Settle: SettleScreen,
+  Show: ShowScreen,
+  Shows: ShowsScreen,
   TopBirds: TopBirdsScreen,
   FindMate: FindMateScreen,
   NestBoxes: NestBoxesScreen,

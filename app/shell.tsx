@@ -2,11 +2,15 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
+import { CrashBoundary } from '@/components/transfer/crash-boundary';
 import { SheetStack, useIsSheetOpen } from '@/components/ui/sheet-stack';
 import { usePalette, useScheme } from '@/context/theme-context';
 import { useAccessChecks } from '@/hooks/use-access';
 import { useCloudSync } from '@/hooks/use-cloud-sync';
+import { useDeviceCalendarSync } from '@/hooks/use-device-calendar-sync';
 import { useLoftState } from '@/hooks/use-loft';
+import { useReminderScheduling } from '@/hooks/use-reminder-scheduling';
+import { useStorageMaintenance } from '@/hooks/use-storage-maintenance';
 
 import { Navigator } from './navigator';
 import { TAB_BAR_HEIGHT } from './tab-bar';
@@ -29,6 +33,9 @@ function Toasts() {
 function BackgroundWork() {
   useAccessChecks();
   useCloudSync();
+  useStorageMaintenance();
+  useDeviceCalendarSync();
+  useReminderScheduling();
   return null;
 }
 
@@ -41,9 +48,11 @@ export function Shell() {
       theme={{ ...base, colors: { ...base.colors, background } }}
       documentTitle={{ enabled: false }}
     >
-      <SheetStack>
-        <Navigator />
-      </SheetStack>
+      <CrashBoundary>
+        <SheetStack>
+          <Navigator />
+        </SheetStack>
+      </CrashBoundary>
       <Toasts />
       {isOpen && <BackgroundWork />}
     </NavigationContainer>

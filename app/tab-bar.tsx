@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Bird from 'lucide-react-native/icons/bird';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Egg from 'lucide-react-native/icons/egg';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
@@ -14,6 +15,7 @@ export const TABS = [
   { name: 'birds', home: 'Birds', icon: Bird },
   { name: 'pairs', home: 'Pairs', icon: Heart },
   { name: 'broods', home: 'Broods', icon: Egg },
+  { name: 'calendar', home: 'Calendar', icon: CalendarDays },
   { name: 'more', home: 'More', icon: Ellipsis },
 ] as const;
 
@@ -28,11 +30,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         className="w-full max-w-page flex-row self-center"
         style={{ minHeight: TAB_BAR_HEIGHT }}
       >
-        {TABS.map(({ name, icon }, place) => {
-          const isOpen = state.index === place;
+        {TABS.map(({ name, icon }, index) => {
+          const isOpen = state.index === index;
           function open() {
             // A stack hears this and returns to its first screen when its tab is pressed again.
-            navigation.emit({ type: 'tabPress', target: state.routes[place]?.key, canPreventDefault: true });
+            navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
             if (!isOpen) navigation.navigate(name);
           }
           return (

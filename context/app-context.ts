@@ -1,12 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { createContext, use } from 'react';
 
+import type { Services } from '@/context/services';
 import { createAccess } from '@/lib/access/access';
 import { createLoftStore } from '@/lib/loft/store';
 import { openDeviceStore } from '@/lib/storage/device-store';
 import { createSync } from '@/lib/sync/sync';
-
-import type { Services } from '@/context/services';
 
 export async function startApp(services: Services) {
   const basics = { ...services, clock: () => new Date(), newId: randomUUID };

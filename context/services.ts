@@ -2,6 +2,10 @@ import type { ComponentType } from 'react';
 
 import type { Billing } from '@/lib/access/billing';
 import type { ReceiptCheck } from '@/lib/access/entitlement';
+import type { Reminders } from '@/lib/breeding/reminders';
+import type { DeviceCalendar } from '@/lib/calendar/device-calendar';
+import type { Camera, MediaStore } from '@/lib/photos/media';
+import type { Printer, ReportPreviewProps } from '@/lib/reports/printer';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Cloud, SecretStore } from '@/lib/sync/cloud';
 import type { Day } from '@/lib/time/day';
@@ -19,7 +23,13 @@ export interface Services {
   storage: KeyValueStore;
   secrets: SecretStore;
   files: Files;
+  camera: Camera;
+  printer: Printer;
+  deviceCalendar: DeviceCalendar;
+  reminders: Reminders;
   DateInput: ComponentType<DateInputProps>;
+  ReportPreview: ComponentType<ReportPreviewProps>;
+  media?: MediaStore;
   billing?: Billing;
   cloud?: Cloud;
   receiptCheck?: ReceiptCheck;

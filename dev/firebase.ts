@@ -1,1 +1,1 @@
-export const emulatedFirebase = () => ({});
+export const createEmulatedFirebase = () => ({});

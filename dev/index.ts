@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { billing } from './billing';
 import { DevPanel } from './dev-panel';
-import { emulatedFirebase } from './firebase';
+import { createEmulatedFirebase } from './firebase';
 
 // Each side is loaded only where it can run: some phone libraries throw in a browser, and the reverse.
 /* eslint-disable @typescript-eslint/no-require-imports */
@@ -15,7 +15,7 @@ const device: Services =
 registerRootComponent(
   createApp({
     ...device,
-    ...emulatedFirebase(),
+    ...createEmulatedFirebase(),
     billing,
     extraScreen: { title: 'Dev panel', Screen: DevPanel },
   }),

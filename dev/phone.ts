@@ -1,4 +1,6 @@
 import type { Services } from '@/context/services';
 import { phoneServices } from '@/services/phone';
 
-export const devPhoneServices: Services = { ...phoneServices };
+import { media } from './media';
+
+export const devPhoneServices: Services = { ...phoneServices, media };

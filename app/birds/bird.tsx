@@ -10,7 +10,12 @@ import { BirdForm } from '@/components/birds/bird-form';
 import { BirdSummary } from '@/components/birds/bird-summary';
 import { AddButton, HeaderEdit } from '@/components/editing/add-buttons';
 import { BirdGenes } from '@/components/genetics/bird-genes';
+import { BirdHealth } from '@/components/health/bird-health';
+import { BirdMovements } from '@/components/movements/bird-movements';
 import { PedigreeTree } from '@/components/pedigree/pedigree-tree';
+import { BirdPhotos } from '@/components/photos/bird-photos';
+import { HeaderPrint } from '@/components/reports/header-print';
+import { BirdResults } from '@/components/shows/bird-results';
 import { Button } from '@/components/ui/button';
 import { ChipTabs } from '@/components/ui/chip';
 import { GoneScreen } from '@/components/ui/gone-screen';
@@ -43,9 +48,21 @@ function NoOffspring({ bird }: { bird: Bird }) {
   );
 }
 
+function BirdDetails({ bird }: { bird: Bird }) {
+  return (
+    <>
+      <BirdFacts bird={bird} />
+      <BirdMovements bird={bird} />
+    </>
+  );
+}
+
 const PANELS = {
   pedigree: PedigreeTree,
-  details: BirdFacts,
+  details: BirdDetails,
+  photos: BirdPhotos,
+  health: BirdHealth,
+  shows: BirdResults,
   offspring: NoOffspring,
   genes: BirdGenes,
 };
@@ -65,7 +82,12 @@ export function BirdScreen({ route }: ScreenProps<'Bird'>) {
     <Screen
       title={bird.ringNumber}
       subtitle={dotted(breedName(loft, bird.breedId, language), String(bird.ringYear))}
-      actions={<HeaderEdit form={<BirdForm bird={bird} onDeleted={navigation.goBack} />} />}
+      actions={
+        <>
+          <HeaderPrint request={{ kind: 'pedigree', birdId: bird.id }} />
+          <HeaderEdit form={<BirdForm bird={bird} onDeleted={navigation.goBack} />} />
+        </>
+      }
     >
       <List
         header={

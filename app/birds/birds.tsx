@@ -8,6 +8,7 @@ import { BirdRow } from '@/components/birds/bird-row';
 import { useBirdCommands } from '@/components/birds/use-bird-commands';
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
 import { useEdit } from '@/components/editing/use-edit';
+import { DamageBanner } from '@/components/transfer/damage-banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { List } from '@/components/ui/list';
@@ -77,6 +78,7 @@ export function BirdsScreen() {
       subtitle={<FlockCount />}
       actions={<HeaderAdd label={t('birds.add')} form={<BirdForm />} />}
     >
+      <DamageBanner />
       <BirdFilters filter={narrowing} onChange={setNarrowing}>
         <Chip
           role="checkbox"

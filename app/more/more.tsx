@@ -1,6 +1,12 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Dna from 'lucide-react-native/icons/dna';
+import Printer from 'lucide-react-native/icons/printer';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
+import Syringe from 'lucide-react-native/icons/syringe';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 
 import { SettleNotice } from '@/components/sync/settle-notice';
@@ -20,6 +26,14 @@ export function MoreScreen() {
       <RowGroup>
         <Row icon={Star} label={t('birds.top.title')} onPress={() => go('TopBirds')} />
         <Row icon={Dna} label={t('genetics.title')} onPress={() => go('Genetics', {})} />
+        <Row icon={Wallet} label={t('finances.title')} onPress={() => go('Finances')} />
+        <Row icon={Trophy} label={t('shows.title')} onPress={() => go('Shows')} />
+        <Row icon={Syringe} label={t('health.title')} onPress={() => go('Health')} />
+        <Row icon={ChartColumn} label={t('figures.title')} onPress={() => go('Figures')} />
+        <Row icon={Printer} label={t('reports.title')} onPress={() => go('Print')} />
+      </RowGroup>
+      <RowGroup>
+        <Row icon={Users} label={t('movements.title')} onPress={() => go('Contacts')} />
       </RowGroup>
       <RowGroup>
         <Row icon={Settings} label={t('settings.title')} onPress={() => go('Settings')} />

@@ -1,6 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 
 import { BirdLink } from '@/components/birds/bird-card';
+import { HeaderPrint } from '@/components/reports/header-print';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -39,7 +40,11 @@ export function TopBirdsScreen() {
   const lines = topBirds(useLoft(), useToday(), wording).flatMap(linesOf);
   const count = lines.filter(({ kind }) => kind === 'bird').length;
   return (
-    <Screen title={t('birds.top.title')} subtitle={t('birds.top.count', { count })}>
+    <Screen
+      title={t('birds.top.title')}
+      subtitle={t('birds.top.count', { count })}
+      actions={<HeaderPrint request={{ kind: 'topBirds' }} />}
+    >
       <List
         items={lines}
         keyOf={({ key }) => key}

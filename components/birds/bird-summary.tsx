@@ -4,7 +4,9 @@ import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 
 import { ColourHints } from '@/components/genetics/colour-hints';
+import { DepartureSummary } from '@/components/movements/departure-summary';
 import { InbreedingTile } from '@/components/pedigree/inbreeding-tile';
+import { BestGradeTile } from '@/components/shows/best-grade-tile';
 import { Badge } from '@/components/ui/badge';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -63,6 +65,7 @@ export function BirdSummary({ bird }: { bird: Bird }) {
       <StatTiles>
         <StatTile label={t('birds.tabs.offspring')} value={offspringOf(loft, id).length} />
         <InbreedingTile bird={bird} />
+        <BestGradeTile bird={bird} />
       </StatTiles>
       {isYoung && (
         <Segmented
@@ -88,6 +91,7 @@ export function BirdSummary({ bird }: { bird: Bird }) {
           onPress={() => run(id, 'grey')}
         />
       </ButtonRow>
+      {greyed && !bird.ancestorOnly && <DepartureSummary bird={bird} />}
     </Card>
   );
 }

@@ -1,8 +1,14 @@
 import type { Services } from '@/context/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { camera } from './camera';
 import { DateInput } from './date-input';
+import { deviceCalendar } from './device-calendar';
 import { files } from './files';
+import { media } from './media';
+import { printer } from './printer';
+import { reminders } from './reminders';
+import { ReportPreview } from './report-preview';
 import { storage } from './storage';
 
 export const browserServices: Services = {
@@ -13,5 +19,11 @@ export const browserServices: Services = {
     remove: (key) => AsyncStorage.removeItem(`dev/secret/${key}`),
   },
   files,
+  camera,
+  media,
+  printer,
+  deviceCalendar,
+  reminders,
   DateInput,
+  ReportPreview,
 };

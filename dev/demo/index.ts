@@ -1,5 +1,7 @@
 import type { LoftRecord } from '@/lib/records';
 
+import { addDemoEvents } from './calendar';
+import { addDemoEntries } from './entries';
 import { breedSeasons } from './seasons';
 import { createWorld, type DemoOptions } from './world';
 
@@ -7,5 +9,7 @@ import { createWorld, type DemoOptions } from './world';
 export function demoLoft(options: DemoOptions): LoftRecord[] {
   const world = createWorld(options);
   breedSeasons(world);
+  addDemoEntries(world);
+  addDemoEvents(world);
   return world.records;
 }

@@ -4,13 +4,13 @@ import { basename } from 'node:path';
 import type { Source } from '@/lib/transfer/files';
 
 export interface Command {
-  /** The names of its arguments. */
-  takes: string[];
+  /** Parameter names, for the usage text. */
+  parameters: string[];
   /** Resolves to what is printed. A `Refusal` goes to standard error in the app's words. */
   run(...values: string[]): Promise<string>;
 }
 
-export async function sourceAt(path: string): Promise<Source> {
+export async function readSourceFile(path: string): Promise<Source> {
   const bytes = new Uint8Array(await readFile(path));
   return {
     name: basename(path),

@@ -2,7 +2,7 @@ import { Refusal } from '@/lib/text/message';
 
 import type { Command } from './command';
 
-export const cross: Command = {
-  takes: ['SIRE', 'DAM'],
+export const crossCommand: Command = {
+  parameters: ['SIRE', 'DAM'],
   run: () => Promise.reject(new Refusal('common.notAvailable')),
 };

@@ -2,7 +2,7 @@ import { Refusal } from '@/lib/text/message';
 
 import type { Command } from './command';
 
-export const importSheet: Command = {
-  takes: ['FILE'],
+export const importCommand: Command = {
+  parameters: ['FILE'],
   run: () => Promise.reject(new Refusal('common.notAvailable')),
 };

@@ -2,21 +2,33 @@ import { Refusal } from '@/lib/text/message';
 import { wordingIn } from '@/lib/text/wording';
 
 import type { Command } from './command';
-import { cross } from './cross';
-import { importSheet } from './import-sheet';
-import { inbreeding } from './inbreeding';
+import { crossCommand } from './cross';
+import { demoCommand } from './demo';
+import { importCommand } from './import-sheet';
+import { inbreedingCommand } from './inbreeding';
+import { reexportCommand } from './reexport';
+import { reportCommand } from './report';
 
-const COMMANDS = new Map<string, Command>(Object.entries({ cross, inbreeding, import: importSheet }));
+const COMMANDS = new Map<string, Command>([
+  ['demo', demoCommand],
+  ['reexport', reexportCommand],
+  ['report', reportCommand],
+  ['cross', crossCommand],
+  ['inbreeding', inbreedingCommand],
+  ['import', importCommand],
+]);
 
-async function main([name = '', ...values]: string[]) {
+function formatUsage() {
+  const lines = [...COMMANDS].map(
+    ([name, { parameters }]) => `  npm run -s loft -- ${name} ${parameters.join(' ')}`,
+  );
+  return ['Usage:', ...lines].join('\n');
+}
+
+async function main([name = '', ...args]: string[]) {
   const command = COMMANDS.get(name);
-  if (command?.takes.length !== values.length) {
-    const usages = [...COMMANDS].map(
-      ([each, { takes }]) => `  npm run -s loft -- ${each} ${takes.join(' ')}`,
-    );
-    throw new Error(['Usage:', ...usages].join('\n'));
-  }
-  process.stdout.write(`${await command.run(...values)}\n`);
+  if (command?.parameters.length !== args.length) throw new Error(formatUsage());
+  process.stdout.write(`${await command.run(...args)}\n`);
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {

@@ -18,6 +18,7 @@ export const birds: typeof en.birds = {
   mark: 'Markieren',
   marked: 'Markiert',
   unmark: 'Markierung entfernen',
+  addReason: 'Grund angeben',
   findMate: 'Partner finden',
   hatchedOn: 'Geschlüpft am {{date}}',
   youngster: 'Jungtier',

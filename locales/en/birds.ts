@@ -16,6 +16,7 @@ export const birds = {
   mark: 'Mark',
   marked: 'Marked',
   unmark: 'Remove mark',
+  addReason: 'Add reason',
   findMate: 'Find a mate',
   hatchedOn: 'Hatched {{date}}',
   youngster: 'Youngster',

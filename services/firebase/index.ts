@@ -1,1 +1,1 @@
-export const configuredFirebase = () => ({});
+export const createConfiguredFirebase = () => ({});

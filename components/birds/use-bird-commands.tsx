@@ -2,6 +2,8 @@ import { noop } from 'es-toolkit';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import { useEdit, type Done } from '@/components/editing/use-edit';
+import { DepartureForm } from '@/components/movements/departure-form';
+import { openPhotoViewer } from '@/components/photos/photo-viewer';
 import { useApp } from '@/context/app-context';
 import { useGo } from '@/hooks/use-go';
 import { useWording } from '@/hooks/use-wording';
@@ -16,13 +18,18 @@ export type RunBirdCommand = (birdId: string, command: BirdCommand) => void;
 export function useBirdCommands(): RunBirdCommand {
   const { t } = useWording();
   const { store } = useApp();
-  const { commit } = useEdit();
+  const { commit, openForm } = useEdit();
   const go = useGo();
 
-  function greyedNotice({ id, greyed, ringNumber: ring }: Bird): Done {
+  function buildGreyedToast(bird: Bird): Done {
+    const { id, greyed, ringNumber: ring } = bird;
     if (!greyed) return { text: t('birds.done.back', { ring }) };
     const alert = isInActivePair(store.state.getState().loft, id);
-    return { text: t(alert ? 'birds.done.greyedInPair' : 'birds.done.greyed', { ring }), alert };
+    return {
+      text: t(alert ? 'birds.done.greyedInPair' : 'birds.done.greyed', { ring }),
+      alert,
+      action: { label: t('birds.addReason'), onPress: () => openForm(<DepartureForm bird={bird} />) },
+    };
   }
 
   return (id, command) => {
@@ -32,14 +39,15 @@ export function useBirdCommands(): RunBirdCommand {
     }
     switch (command) {
       case 'open':
-      case 'photos':
         return go('Bird', { id });
+      case 'photos':
+        return openPhotoViewer(id);
       case 'mark':
         return change(toggleMark(id), ({ marked, ringNumber: ring }) => ({
           text: t(marked ? 'birds.done.marked' : 'birds.done.unmarked', { ring }),
         }));
       case 'grey':
-        return change(toggleGreyed(id), greyedNotice);
+        return change(toggleGreyed(id), buildGreyedToast);
       default:
         return change(setSex(id, command), ({ ringNumber: ring }) => ({
           text: t(`birds.done.${command}`, { ring }),

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/ui/screen';
+import { useWording } from '@/hooks/use-wording';
+
+export function ShowsScreen() {
+  return <Screen title={useWording().t('shows.title')}>{null}</Screen>;
+}

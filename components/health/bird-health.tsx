@@ -1,0 +1,5 @@
+import type { Bird } from '@/lib/records';
+
+export function BirdHealth(_props: { bird: Bird }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Bird } from '@/lib/records';
+
+export function BirdResults(_props: { bird: Bird }) {
+  return null;
+}

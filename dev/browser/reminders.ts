@@ -1,0 +1,3 @@
+import type { Reminders } from '@/lib/breeding/reminders';
+
+export const reminders = {} as Reminders;

@@ -1,0 +1,3 @@
+import type { World } from './world';
+
+export function addDemoEntries(_world: World) {}

@@ -1,0 +1,2 @@
+export type Camera = object;
+export type MediaStore = object;

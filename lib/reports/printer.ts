@@ -1,0 +1,2 @@
+export type Printer = object;
+export type ReportPreviewProps = object;

@@ -1,0 +1,3 @@
+import type * as en from '../en/figures';
+
+export const figures: typeof en.figures = { title: 'Zuchtstatistik' };

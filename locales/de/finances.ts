@@ -1,0 +1,3 @@
+import type * as en from '../en/finances';
+
+export const finances: typeof en.finances = { title: 'Finanzen' };

@@ -1,0 +1,3 @@
+import type * as en from '../../en/guide/calendar';
+
+export const calendarPages: typeof en.calendarPages = {};

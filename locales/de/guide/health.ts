@@ -1,0 +1,3 @@
+import type * as en from '../../en/guide/health';
+
+export const healthPages: typeof en.healthPages = {};

@@ -1,0 +1,3 @@
+import type { GuidePage } from '../../guide-page';
+
+export const calendarPages = {} satisfies Record<string, GuidePage>;

@@ -1,0 +1,3 @@
+import type { GuidePage } from '../../guide-page';
+
+export const movementsPages = {} satisfies Record<string, GuidePage>;

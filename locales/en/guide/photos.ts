@@ -1,0 +1,3 @@
+import type { GuidePage } from '../../guide-page';
+
+export const photosPages = {} satisfies Record<string, GuidePage>;

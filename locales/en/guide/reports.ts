@@ -1,0 +1,3 @@
+import type { GuidePage } from '../../guide-page';
+
+export const reportsPages = {} satisfies Record<string, GuidePage>;
