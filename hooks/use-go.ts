@@ -28,6 +28,7 @@ export type Routes = {
   GuidePage: ById;
   Settings: undefined;
   Varieties: undefined;
+  Ancestors: undefined;
   Contacts: undefined;
   Settle: undefined;
   ImportSheet: undefined;

@@ -8,6 +8,7 @@ import { BirdRow } from '@/components/birds/bird-row';
 import { useBirdCommands } from '@/components/birds/use-bird-commands';
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
 import { useEdit } from '@/components/editing/use-edit';
+import { GestureTutorial } from '@/components/guide/gesture-tutorial';
 import { DamageBanner } from '@/components/transfer/damage-banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -22,7 +23,7 @@ import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { flockCount } from '@/lib/birds/flock';
 import { dotted } from '@/lib/birds/labels';
-import { showGreyedSetting } from '@/lib/settings';
+import { gesturesTaughtSetting, showGreyedSetting } from '@/lib/settings';
 
 const NO_FILTER: Narrowing = { search: '' };
 
@@ -63,6 +64,7 @@ export function BirdsScreen() {
   const { setSetting } = useEdit();
   const run = useBirdCommands();
   const showGreyed = useSetting(showGreyedSetting);
+  const isTutorialDone = useSetting(gesturesTaughtSetting);
   const [narrowing, setNarrowing] = useState(NO_FILTER);
   const filter = useMemo(() => ({ ...narrowing, showGreyed }), [narrowing, showGreyed]);
   const ids = useBirdList(filter);
@@ -88,6 +90,7 @@ export function BirdsScreen() {
         />
       </BirdFilters>
       <List
+        header={ids.length > 0 && !isTutorialDone ? <GestureTutorial /> : undefined}
         items={ids}
         restartOn={filter}
         keyOf={(id) => id}

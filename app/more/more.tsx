@@ -1,5 +1,8 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Dna from 'lucide-react-native/icons/dna';
+import Network from 'lucide-react-native/icons/network';
+import Palette from 'lucide-react-native/icons/palette';
 import Printer from 'lucide-react-native/icons/printer';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
@@ -34,8 +37,11 @@ export function MoreScreen() {
       </RowGroup>
       <RowGroup>
         <Row icon={Users} label={t('movements.title')} onPress={() => go('Contacts')} />
+        <Row icon={Network} label={t('ancestors.title')} onPress={() => go('Ancestors')} />
+        <Row icon={Palette} label={t('varieties.title')} onPress={() => go('Varieties')} />
       </RowGroup>
       <RowGroup>
+        <Row icon={BookOpen} label={t('guide.title')} onPress={() => go('Guide')} />
         <Row icon={Settings} label={t('settings.title')} onPress={() => go('Settings')} />
         {extraScreen && <Row icon={Wrench} label={extraScreen.title} onPress={() => go('Extra')} />}
       </RowGroup>

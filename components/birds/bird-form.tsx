@@ -34,7 +34,7 @@ interface BirdFormProps {
   onDeleted?(): void;
 }
 
-const ONLY_IN_PEDIGREES = { ancestorOnly: true, greyed: true };
+const ANCESTOR_FLAGS = { ancestorOnly: true, greyed: true };
 
 export function BirdForm({ bird = {}, title, save, following, onSaved, onDeleted }: BirdFormProps) {
   const wording = useWording();
@@ -56,16 +56,8 @@ export function BirdForm({ bird = {}, title, save, following, onSaved, onDeleted
 
   const addAncestor = (start: Partial<Bird>) =>
     openSheet<string>((close) => (
-      <BirdForm
-        title={t('birds.newAncestor')}
-        bird={{
-          ...start,
-          ...ONLY_IN_PEDIGREES,
-          ringYear: undefined,
-          colourId: undefined,
-          breedId: form.getValues('breedId') ?? undefined,
-        }}
-        save={(values) => saveBird(undefined, { ...values, ...ONLY_IN_PEDIGREES })}
+      <AncestorForm
+        defaults={{ ...start, breedId: form.getValues('breedId') ?? undefined }}
         onSaved={close}
       />
     ));
@@ -111,7 +103,7 @@ export function BirdForm({ bird = {}, title, save, following, onSaved, onDeleted
       </View>
       <VarietyField control={control} name="breedId" type="breed" />
       <VarietyField control={control} name="colourId" type="colourVariety" />
-      {(id || !ancestorOnly) && (
+      {(id || !ancestorOnly || !bird.sex) && (
         <SegmentedField
           control={control}
           name="sex"
@@ -146,5 +138,20 @@ export function BirdForm({ bird = {}, title, save, following, onSaved, onDeleted
       <TextField control={control} name="origin" label={t('birds.fields.origin')} />
       <TextField control={control} name="notes" label={t('common.notes')} multiline />
     </FormSheet>
+  );
+}
+
+export function AncestorForm({
+  defaults,
+  onSaved,
+}: { defaults?: Partial<Bird> } & Pick<BirdFormProps, 'onSaved'>) {
+  const { t } = useWording();
+  return (
+    <BirdForm
+      title={t('birds.newAncestor')}
+      bird={{ ...defaults, ...ANCESTOR_FLAGS, ringYear: undefined, colourId: undefined }}
+      save={(values) => saveBird(undefined, { ...values, ...ANCESTOR_FLAGS })}
+      onSaved={onSaved}
+    />
   );
 }

@@ -8,7 +8,8 @@ import { pickOption } from '@/components/ui/option-sheet';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { birdsOfVariety } from '@/lib/birds/flock';
-import { addVariety, varietiesOf, varietyOf, type VarietyType } from '@/lib/catalogue';
+import { varietiesOf, varietyOf, type VarietyType } from '@/lib/catalogue';
+import { addVariety } from '@/lib/catalogue/actions';
 import type { Loft } from '@/lib/loft/loft';
 import type { Language } from '@/locales';
 

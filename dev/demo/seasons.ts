@@ -1,5 +1,5 @@
 import { plusDays, yearOf, type Day } from '@/lib/time/day';
-import { clamp, range, zip } from 'es-toolkit';
+import { clamp, range, sortBy, zip } from 'es-toolkit';
 
 import { raiseBrood, type Couple } from './broods';
 import { createStock, type Pigeon } from './stock';
@@ -9,14 +9,8 @@ const BREEDS = ['show-homer', 'german-beauty-homer', 'french-mondain'];
 const YOUNG_PER_PAIR = 6;
 const DAYS_BETWEEN_ROUNDS = 38;
 
-export interface Season {
-  year: number;
-  /** All that lived in the loft that summer. */
-  flock: Pigeon[];
-}
-
 /** Breeds season after season until the loft has its size. In the last one, some nests are still busy. */
-export function breedSeasons(world: World): Season[] {
+export function breedSeasons(world: World) {
   const { random, today, size, add } = world;
   const stock = createStock(world);
   const count = clamp(Math.round(Math.sqrt(size) / 3.5), 1, 25);
@@ -63,11 +57,12 @@ export function breedSeasons(world: World): Season[] {
 
   function breed(couples: Couple[], roomToLeave: number) {
     for (const round of range(6)) {
-      for (const couple of couples) {
-        const layDate = plusDays(
-          couple.pair.startedOn,
-          10 + round * DAYS_BETWEEN_ROUNDS + random.integer(0, 5),
-        );
+      const clutches = couples.map((couple) => ({
+        couple,
+        layDate: plusDays(couple.pair.startedOn, 10 + round * DAYS_BETWEEN_ROUNDS + random.integer(0, 5)),
+      }));
+      // Rings are issued in hatch order.
+      for (const { couple, layDate } of sortBy(clutches, ['layDate'])) {
         if (stock.room() > roomToLeave && layDate < plusDays(today, -45))
           flock.push(...raiseBrood(world, stock, couple, layDate));
       }
@@ -87,7 +82,7 @@ export function breedSeasons(world: World): Season[] {
     flock = flock.filter(({ record }) => !record.greyed);
   }
 
-  return range(firstYear, lastYear + 1).map((year) => {
+  for (const year of range(firstYear, lastYear + 1)) {
     const couples = pairUp(year);
     const lateCouples = year === lastYear ? couples.slice(0, 12) : [];
     const lateYoung = Math.min(lateCouples.length, 4);
@@ -98,8 +93,7 @@ export function breedSeasons(world: World): Season[] {
     );
     while (year === lastYear && stock.room())
       buy(`${year}-04-${random.integer(10, 28)}`, random.pick(['cock', 'hen']), random.pick(breeds));
-    const season = { year, flock: [...flock] };
     select(year, couples);
-    return season;
-  });
+  }
+  stock.addRingStock(lastYear);
 }

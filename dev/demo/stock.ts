@@ -1,3 +1,4 @@
+import { serialOf } from '@/lib/birds/ring';
 import type { Bird, FieldsOf } from '@/lib/records';
 import { daysBetween, yearOf, type Day } from '@/lib/time/day';
 
@@ -41,8 +42,13 @@ export function createStock({ random, today, size, add, typed }: World) {
   }
 
   return {
-    pigeons,
     room: () => size - pigeons.length,
+    /** Adds the run that the next ring of `year` comes from, with some rings still unused. */
+    addRingStock(year: number) {
+      const { ringNumber } = ringFor(year, false);
+      const firstRing = ringNumber.replace(/\d+$/, String(FIRST_SERIAL));
+      add('ringStock', `${year}-01-05`, { year, firstRing, lastNumber: serialOf(ringNumber) + 20 });
+    },
     buy(on: Day, sex: Pigeon['sex'], breedId: string) {
       const year = yearOf(on) - 1;
       const origin = random.pick([

@@ -1,4 +1,3 @@
-import { newRecord, type Action } from '@/lib/loft/action';
 import type { Loft } from '@/lib/loft/loft';
 import type { ColourVariety } from '@/lib/records';
 import { searchKey } from '@/lib/text/compare';
@@ -51,7 +50,3 @@ export function varietyNamed(loft: Loft, type: VarietyType, name: string): Varie
   const wanted = searchKey(name);
   return varietiesOf(loft, type).find(({ de, en }) => searchKey(de) === wanted || searchKey(en) === wanted);
 }
-
-export const addVariety =
-  (type: VarietyType, name: string): Action =>
-  (_loft, { newId }) => [newRecord(type, newId(), { name })];

@@ -149,3 +149,31 @@ export const birds: typeof en.birds = {
     broodFull: 'Diese Brut hätte dann mehr Jungtiere, als geschlüpft sind.',
   },
 };
+
+export const ancestors: typeof en.ancestors = {
+  title: 'Ahnen',
+  add: 'Ahne hinzufügen',
+  empty: 'Keine Ahnen eingetragen',
+};
+
+export const varieties: typeof en.varieties = {
+  title: 'Eigene Rassen und Farben',
+  name: 'Name',
+  nameHint: 'Geben Sie einen vorhandenen Namen ein, um beide zusammenzulegen.',
+  empty: {
+    title: 'Noch keine eigenen',
+    text: 'Fehlt eine Rasse oder ein Farbenschlag, geben Sie den Namen im Formular einer Taube ein. Hier können Sie ihn später ändern.',
+  },
+  merge: {
+    title: 'Mit „{{name}}“ zusammenlegen?',
+    body: '„{{name}}“ gibt es schon. Die Tauben von „{{oldName}}“ wechseln dorthin, und „{{oldName}}“ wird gelöscht.',
+    agree: 'Zusammenlegen',
+  },
+  delete: {
+    title: '„{{name}}“ löschen?',
+    breed_one: 'Eine Taube hat diese Rasse. Sie bleibt, ohne Rasse.',
+    breed_other: '{{count}} Tauben haben diese Rasse. Sie bleiben, ohne Rasse.',
+    colourVariety_one: 'Eine Taube hat diesen Farbenschlag. Sie bleibt, ohne Farbenschlag.',
+    colourVariety_other: '{{count}} Tauben haben diesen Farbenschlag. Sie bleiben, ohne Farbenschlag.',
+  },
+};

@@ -138,3 +138,27 @@ export const birds = {
     broodFull: 'This brood would have more young than have hatched.',
   },
 };
+
+export const ancestors = { title: 'Ancestors', add: 'Add ancestor', empty: 'No ancestors entered' };
+
+export const varieties = {
+  title: 'Own breeds and colours',
+  name: 'Name',
+  nameHint: 'Type the name of another one to merge the two.',
+  empty: {
+    title: 'None of your own yet',
+    text: 'If a breed or colour is missing, type its name in a bird’s form. You can then rename it here.',
+  },
+  merge: {
+    title: 'Merge with “{{name}}”?',
+    body: '“{{name}}” exists already. The birds of “{{oldName}}” will move to it, and “{{oldName}}” will be deleted.',
+    agree: 'Merge',
+  },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    breed_one: 'One bird has this breed. It stays, without a breed.',
+    breed_other: '{{count}} birds have this breed. They stay, without a breed.',
+    colourVariety_one: 'One bird has this colour. It stays, without a colour.',
+    colourVariety_other: '{{count}} birds have this colour. They stay, without a colour.',
+  },
+};

@@ -6,6 +6,7 @@ import * as figures from './figures';
 import * as finances from './finances';
 import * as general from './general';
 import * as genetics from './genetics';
+import * as guide from './guide';
 import * as health from './health';
 import * as movements from './movements';
 import * as photos from './photos';
@@ -26,6 +27,7 @@ export const en = {
   ...finances,
   ...general,
   ...genetics,
+  ...guide,
   ...health,
   ...movements,
   ...photos,

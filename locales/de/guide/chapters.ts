@@ -1,0 +1,26 @@
+import { appPages } from './app';
+import { birdsPages } from './birds';
+import { breedingPages } from './breeding';
+import { calendarPages } from './calendar';
+import { figuresPages } from './figures';
+import { financesPages } from './finances';
+import { geneticsPages } from './genetics';
+import { healthPages } from './health';
+import { movementsPages } from './movements';
+import { photosPages } from './photos';
+import { planningPages } from './planning';
+import { reportsPages } from './reports';
+import { showsPages } from './shows';
+import { spreadsheetsPages } from './spreadsheets';
+import { syncPages } from './sync';
+import { transferPages } from './transfer';
+import type * as en from '../../en/guide/chapters';
+
+export const guideChapters: typeof en.guideChapters = {
+  birds: [birdsPages, photosPages, movementsPages],
+  breeding: [breedingPages, calendarPages, figuresPages],
+  planning: [geneticsPages, planningPages],
+  records: [healthPages, showsPages, financesPages],
+  data: [reportsPages, spreadsheetsPages, transferPages, syncPages],
+  app: [appPages],
+};
