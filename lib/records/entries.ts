@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { currency, day, id, line, name, notes, recordSchema } from './fields';
+import { currency, day, id, line, MAX_NOTES, name, notes, recordSchema } from './fields';
 
 export const photoSchema = recordSchema('photo', {
   birdId: id,
@@ -11,10 +11,13 @@ export const photoSchema = recordSchema('photo', {
 });
 export type Photo = z.infer<typeof photoSchema>;
 
+export const healthKindSchema = z.enum(['vaccination', 'treatment', 'observation']);
+export type HealthKind = z.infer<typeof healthKindSchema>;
+
 export const healthEntrySchema = recordSchema('healthEntry', {
   birdId: id,
   date: day,
-  kind: z.enum(['vaccination', 'treatment', 'observation']),
+  kind: healthKindSchema,
   product: line,
   dose: line,
   notes,
@@ -26,8 +29,10 @@ export type HealthEntry = z.infer<typeof healthEntrySchema>;
 export const showSchema = recordSchema('show', { name, date: day, place: line });
 export type Show = z.infer<typeof showSchema>;
 
+/** With empty `grade`, `points` and `award`, the bird is entered for the show and not yet judged. */
 export const showResultSchema = recordSchema('showResult', {
   birdId: id,
+  /** Absent in imported results, which `showName` and `date` assign to a show. */
   showId: id.optional(),
   showName: name,
   date: day,
@@ -35,12 +40,18 @@ export const showResultSchema = recordSchema('showResult', {
   grade: line,
   points: z.number().min(0).optional(),
   award: line,
+  penNumber: name.optional(),
+  /** The judge's remarks. */
+  remarks: z.string().max(MAX_NOTES).optional(),
 });
 export type ShowResult = z.infer<typeof showResultSchema>;
 
+export const financeTypeSchema = z.enum(['income', 'expense']);
+export type FinanceType = z.infer<typeof financeTypeSchema>;
+
 export const financeEntrySchema = recordSchema('financeEntry', {
   date: day,
-  type: z.enum(['income', 'expense']),
+  type: financeTypeSchema,
   /** The id of a usual category, such as `birdSales` or `birdPurchases`, or the user's own words. */
   category: name,
   amountCents: z.int().positive(),

@@ -1,1 +1,57 @@
-export const finances = { title: 'Finances' };
+export const finances = {
+  title: 'Finances',
+  add: 'Add entry',
+  new: 'New entry',
+  edit: 'Edit entry',
+  season: 'Season {{season}}',
+  count_one: '{{count}} entry',
+  count_other: '{{count}} entries',
+  entries: 'Entries',
+  byMonth: 'By month',
+  byCategory: 'By category',
+  chart: 'Chart',
+  monthChart: 'Income and expenses by month, in {{currency}}',
+  month: 'Month',
+  showAll: 'Show all entries',
+  separateCurrencies: 'Each currency has its own totals.',
+  saleOf: 'Sale of {{ring}}. The amount is also the price on the bird’s page.',
+  purchaseOf: 'Purchase of {{ring}}. The amount is also the price on the bird’s page.',
+  fields: { type: 'Type', category: 'Category', amount: 'Amount', currency: 'Currency', note: 'Note' },
+  types: { income: 'Income', expense: 'Expense' },
+  totals: { income: 'Income', expense: 'Expenses', balance: 'Balance' },
+  categories: {
+    birdSales: 'Bird sales',
+    prizeMoney: 'Prize money',
+    feed: 'Feed',
+    supplements: 'Grit and supplements',
+    rings: 'Rings',
+    vet: 'Vet and medicines',
+    entryFees: 'Entry fees',
+    catalogue: 'Catalogue',
+    travel: 'Travel',
+    clubDues: 'Club dues',
+    birdPurchases: 'Bird purchases',
+    equipment: 'Loft and equipment',
+    other: 'Other',
+  },
+  empty: {
+    title: 'No income or expenses yet',
+    text: 'Note feed, rings, entry fees and sales, and see what each season costs.',
+  },
+  delete: {
+    title: 'Delete this entry?',
+    price: 'It is the price of {{ring}}. The bird stays on record, without a price.',
+  },
+  errors: {
+    amount: 'Enter an amount such as 12.50.',
+    ambiguousAmount:
+      'Three digits after the separator could be thousands or cents. Write thousands as 1250, and cents as 12.50.',
+    notPositive: 'The amount must be more than 0.',
+    tooLarge: 'The amount must be less than 10 million.',
+    otherCurrency:
+      'This amount names another currency than {{currency}}. Choose that currency, or remove the sign.',
+    currency: 'Enter the three letters of a currency, such as EUR.',
+  },
+};
+
+export const chart = { showFigures: 'Show figures', hideFigures: 'Hide figures' };
