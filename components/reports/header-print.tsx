@@ -1,5 +1,5 @@
-export function HeaderPrint(_props: {
-  request: { kind: 'topBirds' } | { kind: 'pedigree'; birdId: string };
-}) {
+import type { ReportRequest } from '@/lib/reports/request';
+
+export function HeaderPrint(_props: { request: ReportRequest }) {
   return null;
 }

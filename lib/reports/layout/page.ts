@@ -1,0 +1,161 @@
+import { compact, sumBy } from 'es-toolkit';
+
+import { dotted } from '@/lib/birds/labels';
+import type { Breeder } from '@/lib/records';
+import type { Wording } from '@/lib/text/wording';
+import type { Day } from '@/lib/time/day';
+import { fileName } from '@/lib/transfer/files';
+
+import { markup, type Markup } from './markup';
+import { BASE_STYLES } from './styles';
+import { getSymbolLabel, renderSymbol, type SymbolName } from './symbols';
+import { formatFontStyle, measureHeight } from './text-metrics';
+import { getPageSize, type Orientation, type Paper, type Size } from '../paper';
+import type { PrintDocument } from '../printer';
+
+export interface PageContext {
+  wording: Wording;
+  breeder: Breeder;
+  paper: Paper;
+  today: Day;
+}
+
+export interface PageOptions {
+  title: string;
+  subtitle?: string;
+  /** Follows the title in the file name, such as a ring or a season. Defaults to the date. */
+  fileNameSuffix?: string;
+  orientation?: Orientation;
+  /** The symbols that the footer explains. */
+  legend?: SymbolName[];
+}
+
+export interface PagedDocument extends PrintDocument {
+  pageCount: number;
+  /** The first `MAX_PREVIEW_PAGES` pages. */
+  previewHtml: string;
+  viewportWidth: number;
+}
+
+export interface PageLayout {
+  /** The area between header and footer, in CSS pixels. */
+  contentSize: Size;
+  /** Takes the content of each page, which must fit `contentSize`. */
+  renderDocument(pageContents: readonly Markup[], styles: Markup): PagedDocument;
+}
+
+export const MAX_PREVIEW_PAGES = 30;
+
+const PIXELS_PER_POINT = 96 / 72;
+const PREVIEW_GUTTER = 20;
+const HEADER_RULE_HEIGHT = 22;
+const FOOTER_HEIGHT = 26;
+// The wider left margin of portrait pages leaves room for punched holes.
+const MARGINS = {
+  portrait: { top: 46, right: 46, bottom: 40, left: 66 },
+  landscape: { top: 34, right: 40, bottom: 28, left: 40 },
+};
+
+interface HeaderLine {
+  text: string;
+  fontSize: number;
+}
+
+function layOutHeader({ title, subtitle }: PageOptions, { breeder, wording }: PageContext, width: number) {
+  const registration =
+    breeder.registrationNumber && wording.t('reports.registration', { number: breeder.registrationNumber });
+  const contactLines = compact([
+    breeder.address,
+    dotted(breeder.phone, breeder.email),
+    dotted(breeder.club, registration),
+  ]);
+  const titleLine = { text: title, fontSize: 24 };
+  const subtitleLine = { text: subtitle ?? '', fontSize: 13 };
+  const nameLine = { text: breeder.name, fontSize: 14 };
+  const contactLine = { text: contactLines.join('\n'), fontSize: 11 };
+
+  const columnWidth = Math.floor(width / 2) - 8;
+  const measureColumn = (...lines: HeaderLine[]) =>
+    sumBy(lines, ({ text, fontSize }) => measureHeight(text, columnWidth, fontSize));
+  const renderLine = ({ text, fontSize }: HeaderLine, className: string) =>
+    markup`<p class="${className}" style="${formatFontStyle(fontSize)}">${text}</p>`;
+
+  return {
+    height:
+      Math.max(measureColumn(titleLine, subtitleLine), measureColumn(nameLine, contactLine)) +
+      HEADER_RULE_HEIGHT,
+    content: markup`<header>
+<div style="width:${columnWidth}px"><h1 style="${formatFontStyle(titleLine.fontSize)}">${title}</h1>${renderLine(subtitleLine, 'muted')}</div>
+<address style="width:${columnWidth}px">${renderLine(nameLine, 'strong')}${renderLine(contactLine, 'muted')}</address>
+</header>`,
+  };
+}
+
+/**
+ * The layout that all printouts share. Pages are explicit boxes, because WebKit neither repeats `thead`
+ * nor keeps a `tr` on one page. Margins are padding, because expo-print's `margins` apply only on iOS and
+ * `@page` margins reliably only on Android. A box as wide as the paper also makes WebKit, which otherwise
+ * prints 90 pixels per inch, shrink to the 96 of Chromium.
+ */
+export function createPageLayout(options: PageOptions, context: PageContext): PageLayout {
+  const { title, subtitle, fileNameSuffix = context.today, orientation = 'portrait', legend = [] } = options;
+  const { wording } = context;
+  const margins = MARGINS[orientation];
+  const pageSize = getPageSize(context.paper, orientation);
+  const pageWidth = Math.floor(pageSize.width * PIXELS_PER_POINT);
+  const pageHeight = Math.floor(pageSize.height * PIXELS_PER_POINT);
+  const viewportWidth = pageWidth + 2 * PREVIEW_GUTTER;
+  const width = pageWidth - margins.left - margins.right;
+  const height = pageHeight - margins.top - margins.bottom;
+  const header = layOutHeader(options, context, width);
+
+  const printedOn = wording.t('reports.printedOn', { date: wording.day(context.today) });
+  const legendItems = legend.map(
+    (name) => markup`<span>${renderSymbol(name, wording)}${getSymbolLabel(name, wording)}</span>`,
+  );
+
+  function renderPage(content: Markup, index: number, allContents: readonly Markup[]) {
+    const pageNumber = wording.t('reports.pageNumber', { page: index + 1, total: allContents.length });
+    return markup`<section class="page">${header.content}
+<div class="content">${content}</div>
+<footer><span class="origin">${printedOn}</span>${legendItems}<span class="strong">${pageNumber}</span></footer>
+</section>\n`;
+  }
+
+  // The printed box ends above the bottom margin, so that rounding never produces an empty page.
+  const renderHtml = (pages: readonly Markup[], styles: Markup) =>
+    markup`<!doctype html>
+<html lang="${wording.language}">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
+<meta name="viewport" content="width=${viewportWidth}">
+<meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
+<title>${dotted(title, subtitle)}</title>
+<style>${BASE_STYLES}
+@page { size: ${pageSize.width}pt ${pageSize.height}pt; margin: 0 }
+.page { box-sizing: content-box; width: ${width}px; min-height: ${height}px; padding: ${margins.top}px ${margins.right}px 0 ${margins.left}px }
+@media screen {
+  html { background: #71717a }
+  .page { margin: ${PREVIEW_GUTTER}px auto; padding-bottom: ${margins.bottom}px; background: #fff }
+}${styles}</style>
+</head>
+<body>
+${pages}</body>
+</html>`.html;
+
+  return {
+    contentSize: { width, height: height - header.height - FOOTER_HEIGHT },
+    renderDocument(pageContents, styles) {
+      const pages = pageContents.map(renderPage);
+      return {
+        html: renderHtml(pages, styles),
+        previewHtml: renderHtml(pages.slice(0, MAX_PREVIEW_PAGES), styles),
+        fileName: fileName([title, fileNameSuffix], 'pdf'),
+        pageCount: pages.length,
+        pageSize,
+        viewportWidth,
+      };
+    },
+  };
+}
