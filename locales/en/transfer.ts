@@ -1,1 +1,35 @@
-export const transfer = { title: 'Export and backup' };
+export const transfer = {
+  title: 'Export and backup',
+  recordTypes: {
+    bird: 'bird',
+    breed: 'breed',
+    colourVariety: 'colour variety',
+    contact: 'contact',
+    nestBox: 'nest box',
+    pair: 'pair',
+    brood: 'brood',
+    ringStock: 'ring stock',
+    photo: 'photo',
+    healthEntry: 'health entry',
+    show: 'show',
+    showResult: 'show result',
+    financeEntry: 'finance entry',
+    calendarEvent: 'calendar event',
+    breeder: 'breeder’s details',
+    preferences: 'breeding settings',
+    unknown: 'unknown type',
+  },
+  errors: {
+    foreignFile:
+      'This file is not a Pedigeon export or backup. Choose a .json or .zip file made by Pedigeon.',
+    notUtf8:
+      'This file is not a Pedigeon export: it is not UTF-8 text. If you edited an export, save it again as UTF-8.',
+    invalidJson: 'This export is cut off or damaged: it is not valid JSON. Copy or export the file again.',
+    newerFormat: 'This file was made by a newer version of Pedigeon. Please update the app to import it.',
+    invalidHeader: 'The file has an error in the field “{{field}}”: {{reason}}',
+    invalidRecord: 'Record {{position}} ({{record}}), field “{{field}}”: {{reason}}',
+    duplicateId: 'An earlier record has the same id.',
+    exportTooLarge: 'This file is too large. Pedigeon imports up to {{limit}} MB of records.',
+    tooManyRecords: 'This file is too large. Pedigeon imports up to {{limit}} records.',
+  },
+};
