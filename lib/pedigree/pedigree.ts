@@ -1,0 +1,61 @@
+import type { Loft, View } from '@/lib/loft/loft';
+
+import { analyzeMatings, type InbreedingResult } from './matings';
+import type { GetParents, Parents } from './numbering';
+import { runTask, runTaskSync, type Task } from './task';
+
+const getMatingKey = ({ fatherId = '', motherId = '' }: Parents) => `${fatherId} ${motherId}`;
+
+function createPedigree(loft: Loft) {
+  const getParents: GetParents = (id) => loft.get('bird', id);
+  const resultByMating = new Map<string, InbreedingResult>();
+  let cachedMatrix: { key: string; results: InbreedingResult[] } | undefined;
+
+  function* analyzeMating(mating: Parents = {}): Task<InbreedingResult> {
+    const key = getMatingKey(mating);
+    const result = resultByMating.get(key) ?? (yield* analyzeMatings([mating], getParents))[0]!;
+    resultByMating.set(key, result);
+    return result;
+  }
+
+  /** One result for every cock with every hen, in row-major order with a row per cock. */
+  function* analyzeMatrix(cockIds: readonly string[], henIds: readonly string[]): Task<InbreedingResult[]> {
+    const key = `${cockIds.join()} ${henIds.join()}`;
+    if (cachedMatrix?.key === key) return cachedMatrix.results;
+    const matings: Parents[] = [];
+    for (const fatherId of cockIds) {
+      for (const motherId of henIds) matings.push({ fatherId, motherId });
+      yield;
+    }
+    const results = yield* analyzeMatings(matings, getParents);
+    cachedMatrix = { key, results };
+    return results;
+  }
+
+  return {
+    analyzeMating,
+    analyzeMatrix,
+    getCachedResult: (mating: Parents) => resultByMating.get(getMatingKey(mating)),
+    analyzeBird: (birdId: string) => runTask(analyzeMating(getParents(birdId))),
+    analyzeBirdSync: (birdId: string) => runTaskSync(analyzeMating(getParents(birdId))),
+  };
+}
+
+/** The loft's parent links, with a cache of what has been calculated from them. */
+export type Pedigree = ReturnType<typeof createPedigree>;
+
+const pedigreeView: View<'bird', { pedigree?: Pedigree }> = {
+  type: 'bird',
+  build: () => ({}),
+  follow(state, before, after) {
+    const hasSameLinks =
+      before && after && before.fatherId === after.fatherId && before.motherId === after.motherId;
+    if (!hasSameLinks) state.pedigree = undefined;
+  },
+};
+
+/** The same object until a bird is added, is deleted or gets another parent. */
+export function getPedigree(loft: Loft): Pedigree {
+  const state = loft.view(pedigreeView);
+  return (state.pedigree ??= createPedigree(loft));
+}
