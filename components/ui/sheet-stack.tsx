@@ -38,6 +38,8 @@ export function openSheet<Result = void>(render: (close: (result?: Result) => vo
 /** Closes the sheet that the caller stands in. */
 export const useDismiss = () => use(DismissContext);
 
+export const dismissAllSheets = () => useLayers.getState().layers.forEach(({ dismiss }) => dismiss());
+
 export const useIsSheetOpen = () => useLayers(({ layers }) => layers.length > 0);
 
 /**

@@ -19,12 +19,12 @@ import {
 import type { Bird, FieldsOf, Sex, StoredRecord } from '@/lib/records';
 import { message } from '@/lib/text/message';
 
-import { pairsContradicting } from './rules';
+import { findContradictingPairs } from './rules';
 
 /** A paired "hen" without young can prove to be a cock, which dissolves the pair. */
 function withoutImpossiblePairs(loft: Loft, bird: Bird, { confirm }: ActionContext): StoredRecord[] {
   const isResexed = loft.get('bird', bird.id)?.sex !== bird.sex && !childrenOf(loft, bird.id).length;
-  const pairs = isResexed ? pairsContradicting(loft, bird) : [];
+  const pairs = isResexed ? findContradictingPairs(loft, bird) : [];
   if (pairs.length) {
     const broods = pairs.flatMap((pair) => broodsOfPair(loft, pair.id)).length;
     confirm({

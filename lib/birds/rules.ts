@@ -58,18 +58,22 @@ const checkChildren: Rule<'bird'> = (loft, bird, before) => {
   if (!isSexNew && !isHatchNew) return;
   for (const child of childrenOf(loft, bird.id)) {
     const ring = { ring: ringWithYear(child) };
-    const needed = child.fatherId === bird.id ? 'cock' : 'hen';
-    if (isSexNew && bird.sex !== needed) throw new Refusal(`birds.errors.hasYoungAs.${needed}`, ring, 'sex');
+    const violatedRole = PARENT_ROLES.find(({ field, sex }) => child[field] === bird.id && bird.sex !== sex);
+    if (isSexNew && violatedRole)
+      throw new Refusal(`birds.errors.hasYoungAs.${violatedRole.sex}`, ring, 'sex');
     if (isHatchNew && hatchedTooLate(bird, child))
       throw new Refusal('birds.errors.childTooOld', ring, 'hatchDate');
   }
 };
 
-export const pairsContradicting = (loft: Loft, bird: Bird) =>
-  pairsOfBird(loft, bird.id).filter((pair) => bird.sex !== (pair.cockId === bird.id ? 'cock' : 'hen'));
+export const findContradictingPairs = (loft: Loft, bird: Bird) =>
+  pairsOfBird(loft, bird.id).filter(
+    ({ cockId, henId }) =>
+      (cockId === bird.id && bird.sex !== 'cock') || (henId === bird.id && bird.sex !== 'hen'),
+  );
 
 const checkPairs: Rule<'bird'> = (loft, bird, before) => {
-  if (before?.sex !== bird.sex && pairsContradicting(loft, bird).length) {
+  if (before?.sex !== bird.sex && findContradictingPairs(loft, bird).length) {
     throw new Refusal('birds.errors.pairedOtherwise', { ring: bird.ringNumber }, 'sex');
   }
 };

@@ -55,7 +55,11 @@ export function createTables() {
         if (record) return record;
       }
     },
-    everything: () => [...tables.values()].flatMap(({ records }) => [...records.values()]),
+    everything() {
+      const allRecords: StoredRecord[] = [];
+      tables.forEach(({ records }) => records.forEach((record) => allRecords.push(record)));
+      return allRecords;
+    },
   };
 
   function replace({ recordType, id }: StoredRecord, next: StoredRecord | undefined, follow: boolean) {

@@ -1,4 +1,3 @@
-import { appPages } from './app';
 import { birdsPages } from './birds';
 import { breedingPages } from './breeding';
 import { calendarPages } from './calendar';
@@ -10,6 +9,7 @@ import { movementsPages } from './movements';
 import { photosPages } from './photos';
 import { planningPages } from './planning';
 import { reportsPages } from './reports';
+import { settingsPages } from './settings';
 import { showsPages } from './shows';
 import { spreadsheetsPages } from './spreadsheets';
 import { syncPages } from './sync';
@@ -22,5 +22,5 @@ export const guideChapters: typeof en.guideChapters = {
   planning: [geneticsPages, planningPages],
   records: [healthPages, showsPages, financesPages],
   data: [reportsPages, spreadsheetsPages, transferPages, syncPages],
-  app: [appPages],
+  app: [settingsPages],
 };

@@ -1,6 +1,6 @@
 import type { GuidePage } from '../../guide-page';
 
-export const appPages = {
+export const settingsPages = {
   access: {
     title: 'Get or restore Full Access',
     intro:

@@ -1,6 +1,6 @@
-import type * as en from '../../en/guide/app';
+import type * as en from '../../en/guide/settings';
 
-export const appPages: typeof en.appPages = {
+export const settingsPages: typeof en.settingsPages = {
   access: {
     title: 'Vollzugriff erhalten oder wiederherstellen',
     intro:
