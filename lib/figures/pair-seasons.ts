@@ -1,0 +1,61 @@
+import { groupBy } from 'es-toolkit';
+
+import { breedingSeasons, broodsOfPairIn, offspringOfPair, pairsBreedingIn } from '@/lib/breeding/offspring';
+import type { Loft } from '@/lib/loft/loft';
+import { broodsOfPair, broodsOfSeason, youngOfBrood } from '@/lib/loft/relations';
+import type { Pair } from '@/lib/records';
+import { compareText } from '@/lib/text/compare';
+import type { Day } from '@/lib/time/day';
+import { inSlices, type OnProgress } from '@/lib/time/slices';
+
+import { buildTally, type Tally } from './tally';
+
+/** The result of one cock and one hen in one season. Every other figure is a sum of these. */
+export interface PairSeason {
+  season: number;
+  /** Equal for all pair records of the same two birds. */
+  matesKey: string;
+  /** Their latest pair record of the season; `undefined` for the broods of a deleted pair. */
+  pair: Pair | undefined;
+  tally: Tally;
+}
+
+export const tallyPair = (loft: Loft, pair: Pair, today: Day): Tally =>
+  buildTally(loft, broodsOfPair(loft, pair.id), offspringOfPair(loft, pair), today);
+
+function tallyLivePairs(loft: Loft, season: number, today: Day): PairSeason[] {
+  const pairsByMates = groupBy(pairsBreedingIn(loft, season), ({ cockId, henId }) => `${cockId} ${henId}`);
+  return Object.entries(pairsByMates).map(([matesKey, pairs]) => {
+    const broods = pairs.flatMap((pair) => broodsOfPairIn(loft, pair, season));
+    // Two birds that are paired twice in a season share their offspring without a brood.
+    const offspring = new Set(pairs.flatMap((pair) => offspringOfPair(loft, pair, season)));
+    const [pair] = pairs.sort((a, b) => compareText(b.startedOn, a.startedOn));
+    return { season, matesKey, pair, tally: buildTally(loft, broods, offspring, today) };
+  });
+}
+
+function tallyDeletedPairs(loft: Loft, season: number, today: Day): PairSeason[] {
+  const orphanedBroods = broodsOfSeason(loft, season).filter(({ pairId }) => !loft.get('pair', pairId));
+  return Object.entries(groupBy(orphanedBroods, ({ pairId }) => pairId)).map(([matesKey, broods]) => {
+    const offspring = broods.flatMap(({ id }) => youngOfBrood(loft, id));
+    return { season, matesKey, pair: undefined, tally: buildTally(loft, broods, offspring, today) };
+  });
+}
+
+/** Tallies the whole loft in slices, latest season first. After an abort the result is incomplete. */
+export async function computePairSeasons(
+  loft: Loft,
+  today: Day,
+  { onProgress, signal }: { onProgress?: OnProgress; signal?: AbortSignal } = {},
+): Promise<PairSeason[]> {
+  const pairSeasons: PairSeason[] = [];
+  await inSlices(
+    breedingSeasons(loft),
+    (season) => {
+      if (signal?.aborted) return;
+      pairSeasons.push(...tallyLivePairs(loft, season, today), ...tallyDeletedPairs(loft, season, today));
+    },
+    onProgress,
+  );
+  return pairSeasons;
+}
