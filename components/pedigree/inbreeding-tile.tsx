@@ -1,5 +1,16 @@
+import { StatTile } from '@/components/ui/stat-tile';
+import { useWording } from '@/hooks/use-wording';
+import { formatCompleteness, formatInbreeding } from '@/lib/pedigree/labels';
 import type { Bird } from '@/lib/records';
 
-export function InbreedingTile(_props: { bird: Bird }) {
-  return null;
+import { useInbreeding } from './use-inbreeding';
+
+export function InbreedingTile({ bird }: { bird: Bird }) {
+  const wording = useWording();
+  const { t } = wording;
+  const { result, failure } = useInbreeding(bird);
+  const { value, note } = result
+    ? { value: formatInbreeding(result, wording), note: formatCompleteness(result, wording) }
+    : { value: failure ? '–' : '…', note: t(failure ? 'pedigree.failed' : 'pedigree.calculating') };
+  return <StatTile testID="inbreeding" label={t('pedigree.inbreeding')} value={value} note={note} />;
 }
