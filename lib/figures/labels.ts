@@ -7,6 +7,11 @@ import type { Wording } from '@/lib/text/wording';
 
 import { CROSS_KEY, type Group, type Grouping } from './ranking';
 
+export function formatSeasonRange(seasons: readonly number[]): string {
+  const [first, last] = [Math.min(...seasons), Math.max(...seasons)];
+  return first === last ? String(first) : `${first}–${last}`;
+}
+
 export function formatGroupTitle(
   loft: Loft,
   { key, pair }: Group,
@@ -23,7 +28,7 @@ export function formatGroupDetail(loft: Loft, group: Group, grouping: Grouping, 
   const { pair, firstSeason, lastSeason, tally } = group;
   return dotted(
     grouping === 'pair' && boxName(loft.get('nestBox', pair?.nestBoxId), wording),
-    firstSeason === lastSeason ? String(lastSeason) : `${firstSeason}–${lastSeason}`,
+    formatSeasonRange([firstSeason, lastSeason]),
     wording.t('broods.count', { count: tally.broods }),
   );
 }

@@ -21,7 +21,7 @@ export function getFraction(tally: Tally, rate: Rate): { count: number; total: n
   }
 }
 
-export const computeRatio = (dividend: number, divisor: number): number | undefined =>
+const computeRatio = (dividend: number, divisor: number): number | undefined =>
   divisor === 0 ? undefined : dividend / divisor;
 
 /** Rates run from 0 to 100. Returns `undefined` if the divisor is 0. */

@@ -1,8 +1,8 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 import { breedingSeasons, broodsOfPairIn, offspringOfPair, pairsBreedingIn } from '@/lib/breeding/offspring';
 import type { Loft } from '@/lib/loft/loft';
-import { broodsOfPair, broodsOfSeason, youngOfBrood } from '@/lib/loft/relations';
+import { broodsOfPair, broodsOfSeason, pairsOfBird, youngOfBrood } from '@/lib/loft/relations';
 import type { Pair } from '@/lib/records';
 import { compareText } from '@/lib/text/compare';
 import type { Day } from '@/lib/time/day';
@@ -23,15 +23,25 @@ export interface PairSeason {
 export const tallyPair = (loft: Loft, pair: Pair, today: Day): Tally =>
   buildTally(loft, broodsOfPair(loft, pair.id), offspringOfPair(loft, pair), today);
 
-function tallyLivePairs(loft: Loft, season: number, today: Day): PairSeason[] {
-  const pairsByMates = groupBy(pairsBreedingIn(loft, season), ({ cockId, henId }) => `${cockId} ${henId}`);
-  return Object.entries(pairsByMates).map(([matesKey, pairs]) => {
+const getMatesKey = ({ cockId, henId }: Pair) => `${cockId} ${henId}`;
+
+function tallyLivePairs(loft: Loft, livePairs: readonly Pair[], season: number, today: Day): PairSeason[] {
+  return Object.entries(groupBy(livePairs, getMatesKey)).map(([matesKey, pairs]) => {
     const broods = pairs.flatMap((pair) => broodsOfPairIn(loft, pair, season));
     // Two birds that are paired twice in a season share their offspring without a brood.
     const offspring = new Set(pairs.flatMap((pair) => offspringOfPair(loft, pair, season)));
     const [pair] = pairs.sort((a, b) => compareText(b.startedOn, a.startedOn));
     return { season, matesKey, pair, tally: buildTally(loft, broods, offspring, today) };
   });
+}
+
+/** Every season in which the two birds of `pair` were together, latest first. */
+export function tallySeasonsOfMates(loft: Loft, pair: Pair, today: Day): PairSeason[] {
+  const pairs = pairsOfBird(loft, pair.cockId).filter((other) => getMatesKey(other) === getMatesKey(pair));
+  const records = [...pairs, ...pairs.flatMap(({ id }) => broodsOfPair(loft, id))];
+  return uniq(records.map(({ season }) => season))
+    .sort((a, b) => b - a)
+    .flatMap((season) => tallyLivePairs(loft, pairs, season, today));
 }
 
 function tallyDeletedPairs(loft: Loft, season: number, today: Day): PairSeason[] {
@@ -53,7 +63,10 @@ export async function computePairSeasons(
     breedingSeasons(loft),
     (season) => {
       if (signal?.aborted) return;
-      pairSeasons.push(...tallyLivePairs(loft, season, today), ...tallyDeletedPairs(loft, season, today));
+      pairSeasons.push(
+        ...tallyLivePairs(loft, pairsBreedingIn(loft, season), season, today),
+        ...tallyDeletedPairs(loft, season, today),
+      );
     },
     onProgress,
   );

@@ -86,3 +86,7 @@ export function rankGroups(
     return { ...group, rank: value === undefined ? undefined : rank };
   });
 }
+
+/** The latest season with any outcome, so that pairs planned in winter do not hide last year's results. */
+export const findDefaultSeason = (pairSeasons: readonly PairSeason[]): number | undefined =>
+  pairSeasons.find(({ tally }) => tally.fertile + tally.clear + tally.offspring > 0)?.season;

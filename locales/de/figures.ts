@@ -64,10 +64,10 @@ export const figures: typeof en.figures = {
     rates: 'Vom Ei zum Jungtier',
     young: 'Nachzucht',
     weanedPerPair: 'Abgesetzte Jungtiere je Paar',
-    topGrades: 'Noten v und hv',
-    meanPoints: 'Punkteschnitt',
+    grades: 'Bewertungen der Nachzucht',
   },
-  gradesNote: 'Eine Note zählt für das Zuchtjahr, aus dem das Tier stammt.',
+  gradesNote:
+    'Eine Note zählt für das Zuchtjahr, aus dem das Tier stammt. Die Balken reichen von 90 bis 97 Punkten.',
   empty: {
     title: 'Noch keine Zahlen',
     text: 'Paaren Sie Ihre Tauben an und tragen Sie die Bruten ein. Dann sehen Sie hier, welche Paare sich bewähren.',

@@ -54,10 +54,9 @@ export const figures = {
     rates: 'From egg to youngster',
     young: 'Offspring',
     weanedPerPair: 'Young weaned per pair',
-    topGrades: 'Grades v and hv',
-    meanPoints: 'Mean points',
+    grades: 'Show grades of the offspring',
   },
-  gradesNote: 'A grade counts for the season in which the bird was bred.',
+  gradesNote: 'A grade counts for the season in which the bird was bred. The bars run from 90 to 97 points.',
   empty: {
     title: 'No figures yet',
     text: 'Pair your birds and log their broods. Here you will then see which pairs are worth keeping.',
