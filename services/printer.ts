@@ -1,9 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { PrintDocument, Printer } from '@/lib/reports/printer';
 import { Refusal } from '@/lib/text/message';
+
+import { outgoingFile } from './files';
 
 /** iOS rejects with this code when the user closes the print sheet. Android resolves. */
 const CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
@@ -14,16 +16,10 @@ const isCancellation = (error: unknown) =>
 /** Without `textZoom`, Android's WebView applies the system font scale and the pages overflow. */
 const getRenderOptions = ({ html, pageSize }: PrintDocument) => ({ html, ...pageSize, textZoom: 100 });
 
-/**
- * Resolves to the URI of a PDF named `document.fileName`. On Android the print service and the share target
- * read it after their promise resolves, so it is deleted only by the next call.
- */
+/** Resolves to the URI of a PDF named `document.fileName`, since expo-print names its output by UUID. */
 async function renderPdf(document: PrintDocument): Promise<string> {
   const { uri } = await printToFileAsync(getRenderOptions(document));
-  const outputDirectory = new Directory(Paths.cache, 'reports');
-  if (outputDirectory.exists) outputDirectory.delete();
-  outputDirectory.create();
-  const outputFile = new File(outputDirectory, document.fileName);
+  const outputFile = outgoingFile(document.fileName);
   await new File(uri).move(outputFile);
   return outputFile.uri;
 }

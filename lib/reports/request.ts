@@ -4,9 +4,19 @@ export type ReportRequest =
   | { kind: 'topBirds' }
   | { kind: 'offspring'; season?: number }
   | { kind: 'pedigree'; birdId: string }
-  | { kind: 'shows'; season?: number; showId?: string; birdId?: string }
+  | { kind: 'shows'; season?: number; showId?: string; birdId?: string; hideNotes?: boolean }
   | { kind: 'vaccinations'; showId?: string; product?: string; markedOnly?: boolean }
   | { kind: 'register'; year?: number };
 
 export type ReportKind = ReportRequest['kind'];
 export type RequestOf<Kind extends ReportKind> = Extract<ReportRequest, { kind: Kind }>;
+
+export const REPORT_KINDS: readonly ReportKind[] = [
+  'flock',
+  'topBirds',
+  'offspring',
+  'pedigree',
+  'shows',
+  'vaccinations',
+  'register',
+];

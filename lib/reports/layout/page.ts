@@ -28,6 +28,8 @@ export interface PageOptions {
   orientation?: Orientation;
   /** The symbols that the footer explains. */
   legend?: SymbolName[];
+  /** Follows the legend in the footer, on the same line. */
+  footnote?: string;
 }
 
 export interface PagedDocument extends PrintDocument {
@@ -113,12 +115,13 @@ export function createPageLayout(options: PageOptions, context: PageContext): Pa
   const legendItems = legend.map(
     (name) => markup`<span>${renderSymbol(name, wording)}${getSymbolLabel(name, wording)}</span>`,
   );
+  const footnote = options.footnote && markup`<span>${options.footnote}</span>`;
 
   function renderPage(content: Markup, index: number, allContents: readonly Markup[]) {
     const pageNumber = wording.t('reports.pageNumber', { page: index + 1, total: allContents.length });
     return markup`<section class="page">${header.content}
 <div class="content">${content}</div>
-<footer><span class="origin">${printedOn}</span>${legendItems}<span class="strong">${pageNumber}</span></footer>
+<footer><span class="origin">${printedOn}</span>${legendItems}${footnote}<span class="strong">${pageNumber}</span></footer>
 </section>\n`;
   }
 

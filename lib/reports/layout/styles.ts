@@ -1,5 +1,4 @@
 import { markup } from './markup';
-import { SYMBOL_WIDTH } from './symbols';
 import { formatFontStyle } from './text-metrics';
 
 /** The font stack must stay within the fonts that `text-metrics` covers. */
@@ -22,7 +21,7 @@ footer { display: flex; gap: 14px; margin-top: auto; ${formatFontStyle(10)}; col
 footer .origin { margin-right: auto }
 .strong { font-weight: bold }
 .muted { color: var(--muted); font-weight: normal }
-.symbol { width: 1em; height: 1em; margin-right: ${(SYMBOL_WIDTH - 1).toFixed(1)}em; position: relative; top: 0.1em; vertical-align: top; fill: none; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round }
+.symbol { width: 1em; height: 1em; margin-right: 0.3em; position: relative; top: 0.1em; vertical-align: top; fill: none; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round }
 .symbol.cock { stroke: var(--cock) }
 .symbol.hen { stroke: var(--hen) }
 .symbol.mark { stroke: var(--mark); fill: var(--mark) }`;

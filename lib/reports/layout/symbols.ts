@@ -11,8 +11,8 @@ const SHAPES = {
 
 export type SymbolName = keyof typeof SHAPES;
 
-/** The width of a symbol with the gap after it, in em. */
-export const SYMBOL_WIDTH = 1.4;
+/** Replaces a symbol in measured text: as wide as the symbol with its margin, and a line may break after it. */
+export const SYMBOL_PLACEHOLDER = 'W ';
 
 export const getSymbolLabel = (name: SymbolName, { t }: Wording): string =>
   name === 'mark' ? t('birds.marked') : t(`sex.${name}`);

@@ -18,8 +18,9 @@ const CHARACTER_WIDTHS = new Map(
 /** Covers CJK characters and emoji. */
 const FALLBACK_WIDTH = 1.4;
 
-/** A word with its trailing spaces, or a line feed. */
-const TOKENS = /[^ \n]+ *| +|\n/g;
+/** A word with its trailing spaces, or a line break. HTML parsers convert CR and CRLF to LF. */
+const TOKENS = /[^ \r\n]+ *| +|\r\n?|\n/g;
+const LINE_BREAK = /[\r\n]/;
 
 /** An upper bound of the rendered width of `text`, in the unit of `fontSize`. */
 export function measureWidth(text: string, fontSize: number): number {
@@ -45,7 +46,7 @@ export function wrapText(text: string, maxWidth: number, fontSize: number): stri
 
   for (const token of text.match(TOKENS) ?? []) {
     const word = token.replace(/ +$/, '');
-    if (token === '\n') {
+    if (LINE_BREAK.test(token)) {
       line += token;
       endLine();
       continue;
@@ -65,7 +66,7 @@ export function wrapText(text: string, maxWidth: number, fontSize: number): stri
 /** An upper bound of the rendered line count; 0 for empty text. */
 export function countLines(text: string | undefined, maxWidth: number, fontSize: number): number {
   if (!text) return 0;
-  const isSingleLine = !text.includes('\n') && measureWidth(text, fontSize) <= maxWidth;
+  const isSingleLine = !LINE_BREAK.test(text) && measureWidth(text, fontSize) <= maxWidth;
   return isSingleLine ? 1 : wrapText(text, maxWidth, fontSize).length;
 }
 

@@ -1,0 +1,98 @@
+import { memoize } from 'es-toolkit';
+
+import { linkedRing } from '@/lib/birds/labels';
+import { ringWithYear } from '@/lib/birds/ring';
+import { breedName, colourName } from '@/lib/catalogue';
+import type { Bird } from '@/lib/records';
+import { findBestResult, formatGradeWithAward } from '@/lib/shows/grades';
+import type { Wording } from '@/lib/text/wording';
+import type { Day } from '@/lib/time/day';
+
+import type { Figure } from './layout/blocks';
+import type { Column } from './layout/table';
+import type { ReportContext } from './report';
+
+/** Memoised, because date-fns formats slowly and dates repeat within a report. */
+export const createDateFormatter = (wording: Wording) =>
+  memoize((day: Day | undefined) => day && wording.day(day, 'short'));
+
+/** The columns that several reports share. */
+export function createBirdColumns({ loft, wording }: ReportContext) {
+  const { t, language } = wording;
+  const formatDate = createDateFormatter(wording);
+  const createParentColumn = (field: 'fatherId' | 'motherId'): Column<Bird> => ({
+    label: t(`birds.fields.${field}`),
+    width: 112,
+    getCell: (bird) => ({ text: bird[field] && linkedRing(loft, bird[field], wording, ringWithYear) }),
+  });
+  return {
+    rowNumber: {
+      label: t('reports.columns.rowNumber'),
+      width: 40,
+      align: 'right',
+      getCell: (_bird, index) => ({ text: String(index + 1) }),
+    },
+    ring: {
+      label: t('birds.fields.ringNumber'),
+      width: 124,
+      getCell: (bird) => ({ text: ringWithYear(bird), isBold: true }),
+    },
+    ringWithMark: {
+      label: t('birds.fields.ringNumber'),
+      width: 134,
+      getCell: (bird) => ({
+        text: ringWithYear(bird),
+        isBold: true,
+        symbol: bird.marked ? 'mark' : undefined,
+      }),
+    },
+    sex: {
+      label: t('reports.columns.sex'),
+      width: 54,
+      align: 'center',
+      getCell: ({ sex }) => (sex === 'unknown' ? {} : { symbol: sex }),
+    },
+    colour: {
+      label: t('birds.fields.colourVariety'),
+      width: 140,
+      getCell: ({ colourId }) => ({ text: colourName(loft, colourId, language) }),
+    },
+    breedAndColour: {
+      label: t('reports.columns.breedAndColour'),
+      width: 180,
+      getCell: ({ breedId, colourId }) => ({
+        text: breedName(loft, breedId, language),
+        detail: colourName(loft, colourId, language),
+      }),
+    },
+    hatchDate: {
+      label: t('reports.columns.hatchDate'),
+      width: 86,
+      getCell: ({ hatchDate }) => ({ text: formatDate(hatchDate) }),
+    },
+    father: createParentColumn('fatherId'),
+    mother: createParentColumn('motherId'),
+    bestGrade: {
+      label: t('reports.columns.bestGrade'),
+      width: 80,
+      getCell({ id }) {
+        const result = findBestResult(loft, id);
+        return { text: result && formatGradeWithAward(result, wording) };
+      },
+    },
+  } satisfies Record<string, Column<Bird>>;
+}
+
+/** Adapts a bird column to items that contain a bird. */
+export const adaptBirdColumn = (column: Column<Bird>): Column<{ bird: Bird }> => ({
+  ...column,
+  getCell: ({ bird }, index) => column.getCell(bird, index),
+});
+
+/** Cocks and hens, and unsexed birds if there are any. */
+export function countBySex(birds: readonly Bird[], { t, number }: Wording): Figure[] {
+  return (['cock', 'hen', 'unknown'] as const)
+    .map((sex) => ({ sex, count: birds.filter((bird) => bird.sex === sex).length }))
+    .filter(({ sex, count }) => sex !== 'unknown' || count > 0)
+    .map(({ sex, count }) => ({ label: t(`birds.groups.${sex}`), value: number(count) }));
+}

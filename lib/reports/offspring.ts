@@ -1,0 +1,124 @@
+import { compact, difference, groupBy, sumBy, uniq } from 'es-toolkit';
+
+import { dotted, linkedRing } from '@/lib/birds/labels';
+import { ringWithYear } from '@/lib/birds/ring';
+import { sortBirds } from '@/lib/birds/roster';
+import { boxName, inBoxOrder } from '@/lib/breeding/labels';
+import {
+  breedingSeasons,
+  broodsOfPairIn,
+  offspringOfPair,
+  offspringOfSeason,
+  pairsBreedingIn,
+  seasonOfBird,
+} from '@/lib/breeding/offspring';
+import { breedName } from '@/lib/catalogue';
+import type { Loft } from '@/lib/loft/loft';
+import { lookup } from '@/lib/loft/lookup';
+import type { Bird, Pair } from '@/lib/records';
+import { yearOf } from '@/lib/time/day';
+
+import { countBySex, createBirdColumns } from './bird-columns';
+import type { Column } from './layout/table';
+import type { Heading } from './layout/table-blocks';
+import { renderTableReport, type Report, type ReportContext } from './report';
+import type { RequestOf } from './request';
+
+interface Siblings {
+  /** Undefined for imported birds and for broods whose pair was deleted. */
+  pair?: Pair;
+  birds: Bird[];
+}
+
+const findBirdsWithParents = lookup('bird', (bird) => {
+  const isHomeBred = !bird.ancestorOnly && !bird.arrivedOn && !bird.sellerId;
+  return isHomeBred && (bird.fatherId || bird.motherId) ? [seasonOfBird(bird)] : [];
+});
+
+function hasOwnParent(loft: Loft, { fatherId, motherId }: Bird): boolean {
+  return [loft.get('bird', fatherId), loft.get('bird', motherId)].some(
+    (parent) => parent && !parent.ancestorOnly,
+  );
+}
+
+/** Includes young without a pair or brood record, because a spreadsheet import creates neither. */
+const listOffspring = (loft: Loft, season: number): Bird[] =>
+  uniq([
+    ...offspringOfSeason(loft, season),
+    ...findBirdsWithParents(loft, season).filter(
+      (bird) => !loft.get('brood', bird.broodId) && hasOwnParent(loft, bird),
+    ),
+  ]);
+
+/** Newest first. A season may have pairs and no offspring yet. */
+export const listOffspringSeasons = (loft: Loft): number[] =>
+  uniq([...breedingSeasons(loft), ...findBirdsWithParents.keys(loft)]).sort((a, b) => b - a);
+
+export const findLatestOffspringSeason = (loft: Loft): number | undefined =>
+  listOffspringSeasons(loft).find((season) => listOffspring(loft, season).length > 0);
+
+/** Pairs in nest box order, then young without a pair. Each bird appears once. */
+export function groupOffspring(loft: Loft, season: number): Siblings[] {
+  const listedBirds = new Set<Bird>();
+  const pairs = inBoxOrder(pairsBreedingIn(loft, season), (pair) => loft.get('nestBox', pair.nestBoxId));
+  const pairGroups = pairs.map((pair) => {
+    // If two birds were paired twice in a season, their young without a brood match both pairs.
+    const birds = offspringOfPair(loft, pair, season).filter((bird) => !listedBirds.has(bird));
+    birds.forEach((bird) => listedBirds.add(bird));
+    return { pair, birds: sortBirds(birds) };
+  });
+  const remainingBirds = sortBirds(difference(listOffspring(loft, season), [...listedBirds]));
+  const otherGroups = Object.values(groupBy(remainingBirds, (bird) => `${bird.fatherId} ${bird.motherId}`));
+  return [...pairGroups.filter(({ birds }) => birds.length > 0), ...otherGroups.map((birds) => ({ birds }))];
+}
+
+function createHeading({ pair, birds }: Siblings, season: number, { loft, wording }: ReportContext): Heading {
+  const parentIds = pair ? [pair.cockId, pair.henId] : [birds[0]?.fatherId, birds[0]?.motherId];
+  const parentRings = parentIds.map((id) => linkedRing(loft, id, wording, ringWithYear));
+  const breeds = uniq(compact(birds.map(({ breedId }) => breedName(loft, breedId, wording.language))));
+  const broods = pair ? broodsOfPairIn(loft, pair, season) : [];
+  const broodTotals = {
+    eggs: sumBy(broods, ({ eggs }) => eggs),
+    hatched: sumBy(broods, ({ hatched }) => hatched),
+  };
+  return {
+    title: dotted(boxName(loft.get('nestBox', pair?.nestBoxId), wording), parentRings.join(' × ')),
+    detail: dotted(
+      breeds.length === 1 && breeds[0],
+      broods.length > 0 && wording.t('reports.offspring.broodTotals', broodTotals),
+    ),
+  };
+}
+
+export function renderOffspring(request: RequestOf<'offspring'>, context: ReportContext): Promise<Report> {
+  const { loft, wording, today } = context;
+  const { t, number } = wording;
+  const season = request.season ?? findLatestOffspringSeason(loft) ?? yearOf(today);
+  const groups = groupOffspring(loft, season);
+  const birds = groups.flatMap((group) => group.birds);
+  const { rowNumber, ringWithMark, sex, colour, hatchDate, bestGrade } = createBirdColumns(context);
+  const departure: Column<Bird> = {
+    label: t('movements.departure'),
+    width: 90,
+    getCell: ({ greyed, departureReason }) =>
+      greyed ? { text: departureReason ? t(`movements.reasons.${departureReason}`) : t('birds.left') } : {},
+  };
+
+  return renderTableReport(
+    {
+      title: t('reports.kinds.offspring.title'),
+      subtitle: t('pairs.inSeason', { season }),
+      fileNameSuffix: String(season),
+      legend: ['cock', 'hen', 'mark'],
+      figures: [
+        { label: t('reports.figures.offspring'), value: number(birds.length) },
+        ...countBySex(birds, wording),
+        { label: t('birds.marked'), value: number(birds.filter(({ marked }) => marked).length) },
+        { label: t('reports.figures.inFlock'), value: number(birds.filter(({ greyed }) => !greyed).length) },
+      ],
+      columns: [rowNumber, ringWithMark, sex, { ...colour, width: 190 }, hatchDate, bestGrade, departure],
+      groups: groups.map((group) => ({ heading: createHeading(group, season, context), items: group.birds })),
+    },
+    context,
+  );
+}
