@@ -39,6 +39,12 @@ export interface Camera {
 
 export class CameraPermissionError extends Error {}
 
+/**
+ * Whether `localUri` names a file directly in the photo directory. A record from a file or the cloud can hold
+ * any path: one that fails this test is never passed to a `MediaStore`, and its photo counts as absent.
+ */
+export const isPhotoPath = (localUri: string): boolean => PHOTO_PATH.test(localUri);
+
 /** Returns the file name in `id`. Throws for any path outside the photo directory. */
 export function getPhotoFileName(id: string): string {
   const fileName = PHOTO_PATH.exec(id)?.[1];

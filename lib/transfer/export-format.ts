@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { StoredRecord } from '@/lib/records';
+import { isOfType, type StoredRecord } from '@/lib/records';
 import { moment } from '@/lib/records/fields';
 
 export const APP_ID = 'pedigeon';
@@ -20,4 +20,25 @@ export interface LoftExport {
   incomplete: boolean;
   /** Includes tombstones and records of unknown types. */
   records: readonly StoredRecord[];
+}
+
+export interface PhotoFile {
+  /** The `localUri` of a live photo among the records. */
+  path: string;
+  readBytes(): Promise<Uint8Array>;
+}
+
+/** A validated export, backup or snapshot. Only a backup has `photoFiles`. */
+export interface ImportFile extends LoftExport {
+  photoFiles: PhotoFile[];
+}
+
+/** The name of the export inside a backup. */
+export const BACKUP_EXPORT_NAME = 'pedigeon.json';
+
+/** Returns the distinct file paths of the live photos among `records`. */
+export function listPhotoPaths(records: readonly StoredRecord[]): string[] {
+  const paths = new Set<string>();
+  for (const record of records) if (isOfType(record, 'photo') && !record.deleted) paths.add(record.localUri);
+  return [...paths];
 }

@@ -1,26 +1,24 @@
+import type { LoftStore } from '@/lib/loft/store';
 import { FORMAT_VERSION } from '@/lib/records/fields';
-import { breathe, type OnProgress } from '@/lib/time/slices';
+import type { Clock } from '@/lib/time/day';
 
+import { visitBatches, type BatchOptions } from './batches';
 import { APP_ID, type LoftExport } from './export-format';
 import type { Content } from './files';
 
-const RECORDS_PER_WRITE = 100;
-const FOREGROUND_SLICE_MS = 25;
-/** Leaves most of each frame to the user while a snapshot is written in the background. */
-export const BACKGROUND_SLICE_MS = 3;
-
-export interface ExportOptions {
-  onProgress?: OnProgress;
-  /** The time after which the writer yields to the event loop. */
-  sliceMs?: number;
+/** Records are immutable, so edits made while the export is written do not affect it. */
+export async function captureExport(store: LoftStore, clock: Clock): Promise<LoftExport> {
+  const loft = await store.whenOpen();
+  return {
+    exportedAt: clock().toISOString(),
+    incomplete: store.state.getState().damage.length > 0,
+    records: loft.everything(),
+  };
 }
 
 /** Streams an export as JSON, one record a line. */
 export const streamExport =
-  (
-    { exportedAt, incomplete, records }: LoftExport,
-    { onProgress, sliceMs = FOREGROUND_SLICE_MS }: ExportOptions = {},
-  ): Content =>
+  ({ exportedAt, incomplete, records }: LoftExport, options?: BatchOptions): Content =>
   async (write) => {
     const encoder = new TextEncoder();
     const writeText = (text: string) => write(encoder.encode(text));
@@ -29,16 +27,13 @@ export const streamExport =
       `{"app":"${APP_ID}","formatVersion":${FORMAT_VERSION},` +
         `"exportedAt":"${exportedAt}","incomplete":${incomplete},"records":[`,
     );
-    let deadline = performance.now() + sliceMs;
-    for (let index = 0; index < records.length; index += RECORDS_PER_WRITE) {
-      const lines = records.slice(index, index + RECORDS_PER_WRITE).map((record) => JSON.stringify(record));
-      writeText((index > 0 ? ',\n' : '\n') + lines.join(',\n'));
-      if (performance.now() > deadline) {
-        onProgress?.(index / records.length);
-        await breathe();
-        deadline = performance.now() + sliceMs;
-      }
-    }
+    await visitBatches(
+      records,
+      (batch, startIndex) => {
+        const lines = batch.map((record) => JSON.stringify(record));
+        writeText((startIndex > 0 ? ',\n' : '\n') + lines.join(',\n'));
+      },
+      options,
+    );
     writeText('\n]}\n');
-    onProgress?.(1);
   };

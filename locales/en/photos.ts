@@ -1,1 +1,33 @@
-export const photos = { title: 'Photos' };
+export const photos = {
+  title: 'Photos',
+  take: 'Take photo',
+  choose: 'From library',
+  empty: {
+    title: 'No photos yet',
+    text: 'Each photo shows the bird’s age on that day, so you can follow how it develops.',
+  },
+  age: 'Age {{age}}',
+  photoOf: 'Photo of {{date}}',
+  position: '{{position}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  onAnotherDevice: 'Photo is on another device',
+  cannotShow: 'This photo cannot be shown',
+  saving_one: 'Saving the photo …',
+  saving_other: 'Saving {{count}} photos …',
+  added_one: 'Photo added',
+  added_other: '{{count}} photos added',
+  confirmDelete: 'Delete this photo?',
+  deleted: 'Photo deleted',
+  dateTitle: 'Date of the photo',
+  takenOn: 'Taken on',
+  dateHint: 'The bird’s age in the photo follows from this date.',
+  openSettings: 'Open system settings',
+  errors: {
+    cameraDenied:
+      'No photo was added, because Pedigeon may not use the camera. Allow it in the system settings, or choose a photo from your library.',
+    pickFailed: 'No photo was added: the camera or library gave no picture. Please try again.',
+    unreadable: 'No photo was added: a picture could not be read. Please choose another one.',
+    saveFailed: 'No photo was added: the device could not store it. Free some space and try again.',
+  },
+};

@@ -1,5 +1,104 @@
 export const transfer = {
   title: 'Export and backup',
+  note: 'A full backup holds all records and photos. Keep it somewhere other than this device.',
+  fileNames: { export: 'export', backup: 'backup', incomplete: 'incomplete' },
+  sharedIncomplete: 'The file is incomplete: it lacks the records that could not be read.',
+  export: {
+    label: 'Export JSON',
+    detail: 'All records, without photos',
+    busy: 'Exporting …',
+    done: 'Export created',
+  },
+  backup: {
+    label: 'Make a full backup',
+    last: 'Last backup: {{time}}',
+    never: 'No backup made yet',
+    busy: 'Making the backup …',
+    done: 'Backup created',
+    missingPhotos_one: 'Backup created, without one photo that is on another device.',
+    missingPhotos_other: 'Backup created, without {{count}} photos that are on another device.',
+  },
+  import: {
+    label: 'Import JSON or backup',
+    detail: 'Shows a preview first',
+    title: 'Import',
+    reading: 'Checking the file …',
+    busy: 'Importing …',
+    failed: 'Nothing was imported',
+    done_one: 'One record imported',
+    done_other: '{{total}} records imported',
+    photosDone_one: 'One photo restored',
+    photosDone_other: '{{count}} photos restored',
+    noChanges: 'Nothing had to be changed',
+  },
+  preview: {
+    savedAt: 'Saved on {{time}}',
+    counts: { bird: 'Birds', pair: 'Pairs', brood: 'Broods', photo: 'Photos', other: 'Other records' },
+    comparison: 'Compared with this device',
+    differences: {
+      added: 'Missing here',
+      newerInFile: 'Newer in the file',
+      deletedInFile: 'Deleted in the file',
+      newerOnDevice: 'Changed here',
+      deletedOnDevice: 'Deleted here',
+      unchanged: 'The same',
+    },
+    newPhotos: 'Photos to copy',
+    othersStay: 'Records that are only on this device stay as they are.',
+    upToDate: 'This device already has every record in the file.',
+    incomplete: 'This file is incomplete: some records could not be read when it was made.',
+    duplicateRings_one:
+      'One ring in the file belongs to another bird on this device. Both birds are kept, for you to settle afterwards.',
+    duplicateRings_other:
+      '{{count}} rings in the file belong to other birds on this device. All birds are kept, for you to settle afterwards.',
+    missingPhotos_one:
+      'One photo is neither in this file nor on this device. A full backup from the device that has it brings it here.',
+    missingPhotos_other:
+      '{{count}} photos are neither in this file nor on this device. A full backup from the device that has them brings them here.',
+  },
+  modes: {
+    merge: { label: 'Merge', detail: 'The newer version of each record wins.' },
+    restore: { label: 'Restore', detail: 'The file wins, also where you changed or deleted a record later.' },
+  },
+  undo: {
+    label: 'Undo the last import',
+    title: 'Undo the import?',
+    text: 'Records that the import added are removed, and those that it changed are put back. What you have edited since stays.',
+    confirm: 'Undo import',
+  },
+  snapshots: {
+    label: 'Snapshots',
+    detail: 'Automatic copies on this device',
+    intro:
+      'Pedigeon copies your records once a day when they have changed, and before each import. Choose a snapshot to see what it would bring back.',
+    restoreTitle: 'Restore snapshot',
+    kinds: { daily: 'Daily', import: 'Before an import', incomplete: 'Before an import, incomplete' },
+    birds_one: 'one bird',
+    birds_other: '{{total}} birds',
+    empty: 'There is no snapshot on this device yet.',
+    listFailed: 'The snapshots could not be read just now.',
+    dailyFailed: 'The daily snapshot could not be saved. Free some space, and make a full backup.',
+  },
+  damage: {
+    banner: 'Some of your records could not be read.',
+    repair: 'Repair',
+    title: 'Repair records',
+    intro:
+      'Part of the storage on this device is damaged. Choose the newest snapshot to bring back what is missing. Your newer changes stay.',
+    note: 'Repair is free. With Cloud sync on, everything is also fetched from the cloud again.',
+    fromFile: 'Use a backup or export',
+    skip: 'Go on without repair',
+    skipTitle: 'Go on without repair?',
+    skipText:
+      'The unreadable records stay missing, unless Cloud sync has them. Over the next days, new snapshots replace the ones that still hold them.',
+    busy: 'Repairing …',
+    done_one: 'Repaired: one record brought back',
+    done_other: 'Repaired: {{total}} records brought back',
+  },
+  crash: {
+    title: 'This screen ran into a problem',
+    text: 'Your saved records are not affected. You can try again, and export them at any time.',
+  },
   recordTypes: {
     bird: 'bird',
     breed: 'breed',
@@ -20,6 +119,15 @@ export const transfer = {
     unknown: 'unknown type',
   },
   errors: {
+    readFailed: 'The file could not be read. If it is in a cloud drive, download it first and try again.',
+    shareFailed: 'The file could not be written or shared. Free some space and try again.',
+    damagedBackup:
+      'This backup is cut off, damaged or protected by a password. Copy the file again, or make a new backup.',
+    backupTooLarge: 'This file is too large. Pedigeon restores backups of up to {{limit}} GB.',
+    photoTooLarge: 'The photo {{path}} in this backup is larger than {{limit}} MB.',
+    photoWriteFailed: 'The photos could not be stored on this device. Free some space and try again.',
+    snapshotFailed: 'The snapshot of your present records could not be saved. Free some space and try again.',
+    notDamaged: 'Your records have already been repaired.',
     foreignFile:
       'This file is not a Pedigeon export or backup. Choose a .json or .zip file made by Pedigeon.',
     notUtf8:
