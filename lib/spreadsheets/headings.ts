@@ -23,6 +23,7 @@ export const FIELDS = [
   'arrivedOn',
   'notes',
   'name',
+  'ringPrefix',
   'rowId',
   'visible',
   'labelledNote',
@@ -61,10 +62,10 @@ const FIELDS_BY_KEYWORD = indexKeywords<Field>({
 });
 
 const PARENTS_BY_KEYWORD = indexKeywords({
-  father: 'father, fathers, sire, Vater, Vaters, Vatertier',
-  mother: 'mother, mothers, dam, Mutter, Muttertier',
+  father: 'father, fathers, sire, sires, Vater, Vaters, Vatertier',
+  mother: 'mother, mothers, dam, dams, Mutter, Muttertier',
 });
-const PARENT_WORD = /fathers?|sire|vater(?:tier|s)?|mothers?|dam|mutter(?:tier)?/;
+const PARENT_WORD = /fathers?|sires?|vater(?:tier|s)?|mothers?|dams?|mutter(?:tier)?/;
 const FILLER_WORDS = new Set(['of', 'the', 'des', 'der', 'vom', 'von']);
 const NUMBER_KEYWORD = /^(nr|no|number|nummer|id)?$/;
 

@@ -1,13 +1,18 @@
 const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
-/** Splits text into lower-case words without accents or punctuation: `Täuber-Nr.` gives `taeuber`, `nr`. */
-export function splitWords(text: string): string[] {
-  const folded = text
+const NON_ASCII = /[^\0-\x7f]/;
+
+const removeAccents = (text: string): string =>
+  text
     .normalize('NFKC')
-    .toLowerCase()
     .replace(/[äöüß]/g, (letter) => TRANSLITERATIONS[letter] ?? letter)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]|['’]s\b/g, '');
+    .replace(/[\u0300-\u036f]/g, '');
+
+/** Splits text into lower-case words without accents or punctuation: `Täuber-Nr.` gives `taeuber`, `nr`. */
+export function splitWords(text: string): string[] {
+  const lowerCase = text.toLowerCase();
+  const folded = NON_ASCII.test(lowerCase) ? removeAccents(lowerCase) : lowerCase;
   return folded.match(/\p{L}+|\d+|[♂♀]/gu) ?? [];
 }
 

@@ -1,0 +1,58 @@
+import { countRecognizedFields, recognizeHeading } from './headings';
+import { hasText, type Cell, type Sheet } from './sheet';
+import { parseSexText } from './values/sex';
+
+/** The number of non-empty rows that are searched for the header. */
+const MAX_CANDIDATE_COUNT = 40;
+
+export function listHeaderCandidates({ rows }: Sheet): number[] {
+  const indexes: number[] = [];
+  for (let index = 0; index < rows.length && indexes.length < MAX_CANDIDATE_COUNT; index++) {
+    if (rows[index]?.some(hasText)) indexes.push(index);
+  }
+  return indexes;
+}
+
+const isParentHeading = (text: string): boolean =>
+  ['father', 'mother'].includes(recognizeHeading(text) ?? '');
+
+const isSubheading = ({ text }: Cell): boolean => Boolean(recognizeHeading(text) ?? parseSexText(text));
+
+/**
+ * The headings of `rows[headerIndex]`, completed from the row above if the header has two rows:
+ * `Father` above `Ring` and `Year` gives `Father Ring` and `Father Year`.
+ */
+export function getHeadings(rows: readonly Cell[][], headerIndex: number): string[] {
+  const row = rows[headerIndex] ?? [];
+  const texts = row.map(({ text }) => text);
+  const upperRow = rows[headerIndex - 1] ?? [];
+  if (countRecognizedFields(upperRow) < 2 || row.filter(isSubheading).length < 2) return texts;
+
+  const headings: string[] = [];
+  let groupStart = 0;
+  for (let index = 0; index < Math.max(row.length, upperRow.length); index++) {
+    if (upperRow[index]?.text) groupStart = index;
+    const group = upperRow[groupStart]?.text ?? '';
+    const text = texts[index] ?? '';
+    const isRepeated = text !== '' && texts.indexOf(text) !== texts.lastIndexOf(text);
+    const isInParentGroup = isRepeated && isParentHeading(group) && texts.indexOf(text, groupStart) === index;
+    headings.push(isInParentGroup ? `${group} ${text}` : text || (upperRow[index]?.text ?? ''));
+  }
+  return headings;
+}
+
+function scoreHeadings(headings: string[]): number {
+  const fields = new Set(headings.flatMap((heading) => recognizeHeading(heading) ?? []));
+  return fields.size + (fields.has('ring') ? 1 : 0);
+}
+
+/** The index of the row with the most recognised headings; without any, of the first non-empty row. */
+export function findHeaderIndex(sheet: Sheet): number {
+  let best = { index: 0, score: -1 };
+  for (const index of listHeaderCandidates(sheet)) {
+    const score = scoreHeadings(getHeadings(sheet.rows, index));
+    const isSecondHeaderRow = score === best.score && score > 2 && index === best.index + 1;
+    if (score > best.score || isSecondHeaderRow) best = { index, score };
+  }
+  return best.index;
+}
