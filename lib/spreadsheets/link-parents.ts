@@ -63,7 +63,7 @@ function findCandidates(
   if (exact.length || dialect === 'pedigeon') return { drafts: exact };
   const year = reference.year ?? findYearInRing(reference.ring, currentYear);
   const loose = index.findLoose({ ...reference, year }).filter(({ bird }) => !findViolation(link, bird));
-  return { drafts: loose, isLoose: true };
+  return { drafts: loose, isLoose: loose.length > 0 };
 }
 
 /** Pigeon Planner's row ids are rings as well, so they can name a bird that the file lacks. */

@@ -203,7 +203,6 @@ export const spreadsheets: typeof en.spreadsheets = {
       weanedOn: 'Abgesetzt am',
       young: 'Beringte Jungtiere',
       fosterPair: 'Ammenpaar',
-      show: 'Schau',
     },
   },
   errors: {

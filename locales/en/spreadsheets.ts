@@ -189,7 +189,6 @@ export const spreadsheets = {
       weanedOn: 'Weaned on',
       young: 'Ringed young',
       fosterPair: 'Foster pair',
-      show: 'Show',
     },
   },
   errors: {
