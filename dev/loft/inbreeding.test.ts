@@ -28,6 +28,7 @@ test('prints the birds in file order, then the parents without a row', async () 
 test.each([
   ['semicolons', ['ring;year;sex;father;mother', 'X;;;S 1;D', 'S 1;;;A;', 'D;;;A;']],
   ['a title and empty rows', ['My loft', '', HEADER, 'X,,,S 1,D', ',,,,', 'S 1,,,A,', 'D,,,A,', '']],
+  ['a separator row', [HEADER, '--,--,--,--,--', 'X,,,S 1,D', 'S 1,,,A,', 'D,,,A,']],
   ['German headings in another order', ['Mutter;Vater;Ringnummer', 'D;S 1;X', ';A;S 1', ';A;D']],
   ['another spelling of a parent', [HEADER, 'X,,,s-1,d', 'S 1,,,A,', 'D,,,a,']],
   ['0 for unknown parents', [HEADER, 'X,,,S 1,D', 'S 1,,,A,0', 'D,,,A,0']],
@@ -40,6 +41,10 @@ test.each([
 
 test('treats 0 as a bird if it has a row', async () => {
   expect(await runCommand(HEADER, '0,,,,', '1,,,0,', '2,,,0,', '3,,,1,2')).toContain('3,0.12500000');
+});
+
+test('matches the parent 1.0 to the ring 1', async () => {
+  expect(await runCommand(HEADER, '1,,,,', '2,,,1.0,', '3,,,1.0,2.0')).toContain('3,0.25000000');
 });
 
 test('quotes a ring that contains a comma', async () => {

@@ -18,9 +18,10 @@ interface Row {
 
 const REQUIRED_FIELDS = ['ring', 'father', 'mother'] as const;
 /** How pedigree programs and people write an unknown parent. */
-const UNKNOWN_PARENT = /^(0+|[-–—?.*]*|#?n[./]?a\.?|nan|null|none|unknown|unbekannt)$/i;
+const UNKNOWN_PARENT = /^(0+|[^\p{L}\d]*|#?n[./]?a\.?|nan|null|none|unknown|unbekannt)$/iu;
 
-const normalizeRing = (ring: string) => runsOf(ring).join(' ') || ring;
+/** Data tools write the ring 12 as `12.0` in a column that has empty cells. */
+const normalizeRing = (ring: string) => runsOf(ring.replace(/^(\d+)\.0$/, '$1')).join(' ');
 
 function readRows({ rows }: Sheet): Row[] | undefined {
   const recognizeFields = (index: number) => rows[index]!.map(({ text }) => recognizeHeading(text));
@@ -35,7 +36,7 @@ function readRows({ rows }: Sheet): Row[] | undefined {
     throw new Error(`Row ${headerIndex + 1}: the header has two "${repeatedField}" columns.`);
 
   const [header, ...dataRows] = rows.slice(headerIndex).map((cells, offset): Row => {
-    const readCell = (field: Field) => cells[fields.indexOf(field)]?.text ?? '';
+    const readCell = (field: Field) => cells[fields.indexOf(field)]?.text.normalize('NFKC') ?? '';
     return {
       rowNumber: headerIndex + offset + 1,
       ring: readCell('ring'),
@@ -44,10 +45,11 @@ function readRows({ rows }: Sheet): Row[] | undefined {
       mother: readCell('mother'),
     };
   });
-  const ringless = dataRows.find(({ ring, father, mother }) => !ring && (father || mother));
+  const birdRows = dataRows.filter(({ ring, father, mother }) => normalizeRing(ring + father + mother));
+  const ringless = birdRows.find(({ ring }) => !normalizeRing(ring));
   if (ringless) throw new Error(`Row ${ringless.rowNumber}: the row has a parent but no ring.`);
   const isRepeatedHeader = (row: Row) => REQUIRED_FIELDS.every((field) => row[field] === header?.[field]);
-  return dataRows.filter((row) => row.ring && !isRepeatedHeader(row));
+  return birdRows.filter((row) => !isRepeatedHeader(row));
 }
 
 function groupRows(rows: readonly Row[], getKey: (row: Row) => string): Map<string, Row[]> {
