@@ -24,7 +24,7 @@ import { BirdFilters, type Narrowing } from './bird-filters';
 
 interface BirdMultiPickerOptions {
   title: string;
-  where(bird: Bird): boolean;
+  where?(bird: Bird): boolean;
   selectedIds?: readonly string[];
   emptyText?: string;
   /** Initial state of a chip that shows or hides greyed birds. If undefined, `where` alone decides. */
@@ -103,7 +103,7 @@ function BirdMultiPicker(props: BirdMultiPickerOptions & Pick<SelectionButtonsPr
   const [filter, setFilter] = useState<Narrowing>({ search: '' });
   const [showGreyed, setShowGreyed] = useState(initialShowGreyed ?? true);
   const matchesFilter = filterTest(loft, { ...filter, showGreyed }, today);
-  const birds = findBirds(loft, (bird) => matchesFilter(bird) && where(bird), filter.search);
+  const birds = findBirds(loft, (bird) => matchesFilter(bird) && (!where || where(bird)), filter.search);
 
   return (
     <Sheet

@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 
+import { FieldRow } from '@/components/form/field-row';
 import { SelectField, TextField } from '@/components/form/fields';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
@@ -52,13 +52,12 @@ export function MoneyFields<Values extends FieldValues & MoneyInput, Parsed>({
   const selectedCurrency: string = useWatch({ control, name: currencyField });
   const currencies = uniq([useDefaultCurrency(), ...COMMON_CURRENCIES, selectedCurrency]);
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+    <FieldRow>
       <TextField
         control={control}
         name={'amount' as FieldPath<Values>}
         label={amountLabel}
         inputMode="decimal"
-        className="shrink grow-[4] basis-[9rem]"
       />
       <SelectField
         control={control}
@@ -66,8 +65,7 @@ export function MoneyFields<Values extends FieldValues & MoneyInput, Parsed>({
         label={t('finances.fields.currency')}
         options={currencies.map(createOption)}
         onAdd={addCurrency}
-        className="min-w-[6rem] grow"
       />
-    </View>
+    </FieldRow>
   );
 }

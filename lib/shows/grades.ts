@@ -55,7 +55,8 @@ export function formatPoints(points: number | undefined, { language }: Wording):
   return language === 'de' ? text.replace('.', ',') : text;
 }
 
-function formatScore(score: Score, wording: Wording): string {
+/** Such as `hv 96`. Empty if `score` has neither grade nor points. */
+export function formatScore(score: Score, wording: Wording): string {
   const { grade, points } = getGermanScore(score) ?? score;
   // Judges write `u` and `o.B.` without their 0 points.
   return compact([grade, grade && points === 0 ? '' : formatPoints(points, wording)]).join(' ');

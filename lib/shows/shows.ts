@@ -25,7 +25,7 @@ const deriveShow = (result: ShowResult): ShowInfo => ({
   place: '',
 });
 
-export function findShow(loft: Loft, id: string): ShowInfo | undefined {
+export function findShow(loft: Loft, id: string | undefined): ShowInfo | undefined {
   const [result] = findResultsByKey(loft, id);
   return findShowsByKey(loft, id)[0] ?? (result && deriveShow(result));
 }

@@ -7,8 +7,6 @@ export const health: typeof en.health = {
   edit: 'Eintrag bearbeiten',
   count_one: '{{count}} Eintrag im Jahr {{year}}',
   count_other: '{{count}} Einträge im Jahr {{year}}',
-  saved_one: 'Für {{count}} Taube gespeichert',
-  saved_other: 'Für {{count}} Tauben gespeichert',
   batchNumber: 'Charge {{batch}}',
   wholeFlock: 'Ganzer Bestand',
   onlyThisBird:

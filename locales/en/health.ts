@@ -5,8 +5,6 @@ export const health = {
   edit: 'Edit health entry',
   count_one: '{{count}} entry in {{year}}',
   count_other: '{{count}} entries in {{year}}',
-  saved_one: 'Saved for {{count}} bird',
-  saved_other: 'Saved for {{count}} birds',
   batchNumber: 'Batch {{batch}}',
   wholeFlock: 'Whole flock',
   onlyThisBird:
