@@ -1,4 +1,4 @@
-import { findLocus, LOCI, WILD_TYPE, type Locus } from './loci';
+import { findLocus, LOCI, WILD_TYPE, Z_LOCI, type Locus } from './loci';
 
 export const KNOWN_SEXES = ['cock', 'hen'] as const;
 export type KnownSex = (typeof KNOWN_SEXES)[number];
@@ -26,6 +26,14 @@ export function getAlleles(genotype: Genotype, locus: Locus, sex: KnownSex): All
   const [first = WILD_TYPE, second = first] = genotype[locus.id] ?? [];
   return countCopies(locus, sex) === 1 ? [getDominantAllele(locus, [first, second])] : [first, second];
 }
+
+/** `allele` with `partner`, or alone where `sex` has a single copy. */
+export const pairAlleles = (locus: Locus, sex: KnownSex, allele: string, partner: string): Alleles =>
+  countCopies(locus, sex) === 1 ? [allele] : sortByDominance(locus, [partner, allele]);
+
+/** Phase matters only to a cock that is heterozygous at two Z loci or more. */
+export const hasPhase = (genotype: Genotype): boolean =>
+  Z_LOCI.filter(({ id }) => isHeterozygous(genotype[id] ?? [])).length > 1;
 
 /** Gives every listed locus the number of alleles that `sex` has. */
 export const adaptToSex = (genotype: Genotype, sex: KnownSex): Genotype =>

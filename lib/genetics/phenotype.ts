@@ -83,3 +83,9 @@ export const listHiddenAlleles = (phenotype: Phenotype, locus: Locus): string[] 
     const isNotable = allele !== WILD_TYPE || (locus.id in phenotype && locus.alleles[allele] !== null);
     return isNotable && !showsAllele(phenotype, locus, allele);
   });
+
+/** Why an allele is unseen: it is recessive to its partner, or another locus masks its own. */
+export type HiddenKind = 'recessive' | 'masked';
+
+export const getHiddenKind = (phenotype: Phenotype, locus: Locus): HiddenKind =>
+  locus.isTrait || locus.id in phenotype ? 'recessive' : 'masked';
