@@ -26,7 +26,7 @@ export interface Group {
 }
 
 export interface RankedGroup extends Group {
-  /** From 1, and shared by groups with equal values. `undefined` if the metric has no value. */
+  /** From 1, and shared by groups that no tie-breaker separates. `undefined` if the metric has no value. */
   rank: number | undefined;
 }
 
@@ -62,28 +62,32 @@ function getGroupKey(loft: Loft, { matesKey, pair }: PairSeason, grouping: Group
   return cockBreedId ?? henBreedId ?? UNKNOWN_KEY;
 }
 
-const compareTallies = (a: Tally, b: Tally) =>
-  b.topGrades - a.topGrades || b.marked - a.marked || b.weaned - a.weaned || b.offspring - a.offspring;
+const TIE_BREAKERS = ['topGrades', 'marked', 'weaned', 'offspring', 'fertility'] as const;
 
-/** Best first by `metric`. Ties are ordered by v and hv, then marked young, then young. */
+function compareTallies(a: Tally, b: Tally, metrics: readonly Metric[]): number {
+  for (const metric of metrics) {
+    const difference = (computeMetric(b, metric) ?? -1) - (computeMetric(a, metric) ?? -1);
+    if (difference !== 0) return difference;
+  }
+  return 0;
+}
+
+/** Best first by `metric`, then by `TIE_BREAKERS`. */
 export function rankGroups(
   loft: Loft,
   pairSeasons: readonly PairSeason[],
   grouping: Grouping,
   metric: Metric,
 ): RankedGroup[] {
-  const sorted = groupPairSeasons(pairSeasons, (row) => getGroupKey(loft, row, grouping))
-    .map((group) => ({ group, value: computeMetric(group.tally, metric) }))
-    .sort(
-      (a, b) =>
-        (b.value ?? -1) - (a.value ?? -1) ||
-        compareTallies(a.group.tally, b.group.tally) ||
-        compareText(a.group.key, b.group.key),
-    );
-  let rank = 0;
-  return sorted.map(({ group, value }, index) => {
-    if (value !== sorted[index - 1]?.value) rank = index + 1;
-    return { ...group, rank: value === undefined ? undefined : rank };
+  const metrics = [metric, ...TIE_BREAKERS];
+  const groups = groupPairSeasons(pairSeasons, (row) => getGroupKey(loft, row, grouping)).sort(
+    (a, b) => compareTallies(a.tally, b.tally, metrics) || compareText(a.key, b.key),
+  );
+  let rank = 1;
+  return groups.map((group, index) => {
+    const previous = groups[index - 1];
+    if (previous && compareTallies(previous.tally, group.tally, metrics) !== 0) rank = index + 1;
+    return { ...group, rank: computeMetric(group.tally, metric) === undefined ? undefined : rank };
   });
 }
 
