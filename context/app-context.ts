@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
 import { createContext, use } from 'react';
 
 import type { Services } from '@/context/services';
@@ -12,7 +12,9 @@ export async function startApp(services: Services) {
   const device = await openDeviceStore(services.storage);
   const access = createAccess({ ...basics, device });
   const store = createLoftStore({ ...basics, canEdit: access.canEdit });
-  const sync = createSync({ ...basics, device, store });
+  // expo-crypto's own getRandomBytes can fall back to Math.random; getRandomValues cannot.
+  const getRandomBytes = (count: number) => getRandomValues(new Uint8Array(count));
+  const sync = createSync({ ...basics, device, store, getRandomBytes });
   return { ...basics, device, access, store, sync };
 }
 

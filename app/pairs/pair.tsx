@@ -7,6 +7,7 @@ import { BroodCard } from '@/components/broods/brood-card';
 import { BroodForm } from '@/components/broods/brood-form';
 import { AddButton, HeaderEdit } from '@/components/editing/add-buttons';
 import { useEdit } from '@/components/editing/use-edit';
+import { PairFigures } from '@/components/figures/pair-figures';
 import { PairForm } from '@/components/pairs/pair-form';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -95,6 +96,7 @@ export function PairScreen({ route }: ScreenProps<'Pair'>) {
           }
         />
       </ButtonRow>
+      <PairFigures pair={pair} />
       {!broods.length && (
         <EmptyState icon={Egg} title={t('broods.empty.title')} text={t('broods.empty.text')} />
       )}

@@ -1,5 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Search from 'lucide-react-native/icons/search';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState } from 'react';
 
@@ -39,6 +40,12 @@ export function PairsScreen() {
                 icon={LayoutGrid}
                 label={t('boxes.title')}
                 onPress={() => go('NestBoxes')}
+              />
+              <Button
+                variant="secondary"
+                icon={Search}
+                label={t('birds.findMate')}
+                onPress={() => go('FindMate', {})}
               />
               <Button
                 variant="secondary"

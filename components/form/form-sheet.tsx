@@ -60,10 +60,12 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
   }
 
   async function confirmRemoval() {
-    if (!remove || !(await commit(remove.action, { done: remove.done ?? t('common.deleted'), onRefusal })))
-      return;
+    const saved =
+      remove && (await commit(remove.action, { done: remove.done ?? t('common.deleted'), onRefusal }));
+    if (!saved) return;
     dismiss();
-    remove.onRemoved?.();
+    // The user may have chosen the alternative to deletion, such as greying.
+    if (saved.records.some((record) => record.deleted)) remove.onRemoved?.();
   }
 
   const footer = (

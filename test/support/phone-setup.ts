@@ -19,10 +19,18 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 jest.mock('expo-crypto', () => {
-  const { randomUUID, randomBytes } = jest.requireActual('node:crypto');
+  const { randomUUID, randomFillSync } = jest.requireActual('node:crypto');
   return {
     ...jest.requireActual('expo-crypto'),
     randomUUID,
-    getRandomBytes: (count: number) => new Uint8Array(randomBytes(count)),
+    getRandomValues: randomFillSync,
   };
 });
+
+// These two look up their native module on import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
