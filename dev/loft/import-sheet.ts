@@ -4,10 +4,9 @@ import { varietyOf, type Variety } from '@/lib/catalogue';
 import { loftOf } from '@/lib/loft/tables';
 import { toKeyword } from '@/lib/spreadsheets/keywords';
 import { formatLocation } from '@/lib/spreadsheets/labels';
+import { openSpreadsheet } from '@/lib/spreadsheets/open-spreadsheet';
 import { analyzeImport, type ImportAnalysis, type ImportPlan } from '@/lib/spreadsheets/plan';
 import { getOutcome, getProblemMessage, type Problem } from '@/lib/spreadsheets/problem';
-import { readSheets } from '@/lib/spreadsheets/read-sheets';
-import { detectTables } from '@/lib/spreadsheets/tables';
 import { naturalKey } from '@/lib/text/compare';
 import { Refusal } from '@/lib/text/message';
 import { wordingIn } from '@/lib/text/wording';
@@ -74,7 +73,7 @@ function listBirds({ newBirds, records }: ImportPlan) {
 export const importCommand: Command = {
   parameters: ['FILE'],
   async run(path) {
-    const tables = detectTables(await readSheets(await readSourceFile(path)));
+    const { tables } = await openSpreadsheet(await readSourceFile(path));
     const context = { loft: loftOf([]), today: dayOf(new Date()), newId: randomUUID };
     const analysis = await analyzeImport(tables, {}, context);
     if (!analysis.plan) throw new Error(formatOpenQuestions(analysis));

@@ -3,6 +3,7 @@ import { compact, sortBy, sumBy } from 'es-toolkit';
 import { ringKey } from '@/lib/birds/ring';
 import type { Action } from '@/lib/loft/action';
 import type { Loft } from '@/lib/loft/loft';
+import { loftOf } from '@/lib/loft/tables';
 import type { StoredRecord } from '@/lib/records';
 import { Refusal } from '@/lib/text/message';
 import { yearOf, type Day } from '@/lib/time/day';
@@ -33,6 +34,8 @@ export interface ImportPlan {
   problems: Problem[];
   /** Everything that the import saves. Empty if the file adds nothing. */
   records: StoredRecord[];
+  /** The birds, breeds and colours as they will be after the import. */
+  loftAfter: Loft;
   /** Commit it with `imported: 'stamped'`. It refuses if the loft has changed since planning. */
   action: Action;
 }
@@ -154,7 +157,8 @@ export async function analyzeImport(
     if (isStale) throw new Refusal('spreadsheets.errors.loftChanged');
     return changes.records;
   };
+  const loftAfter = loftOf([...inputs.flat(), ...changes.records]);
   const sheetNames = tables.map(({ sheet }) => sheet.name);
   const sortedProblems = sortBy(problems, [({ sheetName }) => sheetNames.indexOf(sheetName), 'rowNumber']);
-  return { ...questions, plan: { ...changes, problems: sortedProblems, action } };
+  return { ...questions, plan: { ...changes, problems: sortedProblems, loftAfter, action } };
 }

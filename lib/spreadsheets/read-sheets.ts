@@ -1,6 +1,7 @@
 import { Refusal } from '@/lib/text/message';
 import type { OnProgress } from '@/lib/time/slices';
 import type { Source } from '@/lib/transfer/files';
+import { rethrowAsRefusal } from '@/lib/transfer/rethrow';
 
 import { hasText, MAX_FILE_MEGABYTES, type Sheet } from './sheet';
 
@@ -28,7 +29,9 @@ export async function readSheets(source: Source, onProgress?: OnProgress): Promi
   if (source.size > MAX_FILE_MEGABYTES * 1_000_000) {
     throw new Refusal('spreadsheets.errors.fileTooLarge', { limit: MAX_FILE_MEGABYTES });
   }
-  const sheets = source.size ? await parseBytes(await source.read(0, source.size), onProgress) : [];
+  if (!source.size) throw new Refusal('spreadsheets.errors.empty');
+  const bytes = await source.read(0, source.size).catch(rethrowAsRefusal('transfer.errors.readFailed'));
+  const sheets = await parseBytes(bytes, onProgress);
   const nonEmptySheets = sheets.filter(({ rows }) => rows.some((row) => row.some(hasText)));
   if (!nonEmptySheets.length) throw new Refusal('spreadsheets.errors.empty');
   return nonEmptySheets;

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { varietiesOf, type Variety, type VarietyType } from '@/lib/catalogue';
 import { newRecord } from '@/lib/loft/action';
 import type { Loft } from '@/lib/loft/loft';
@@ -32,7 +34,9 @@ export function createVarietyFinder(loft: Loft, type: VarietyType): (name: strin
   return (name) => findExact(name) ?? findByKey(name) ?? findByStem(name);
 }
 
-export const findBuiltInBreed = createVarietyFinder(loftOf([]), 'breed');
+const getBuiltInBreedFinder = once(() => createVarietyFinder(loftOf([]), 'breed'));
+
+export const findBuiltInBreed = (name: string): Variety | undefined => getBuiltInBreedFinder()(name);
 
 export interface ResolvedVarieties {
   idsByName: ReadonlyMap<string | undefined, string>;

@@ -6,7 +6,8 @@ import { indexKeywords, splitWords } from '../keywords';
 import { convertSerialToDay } from '../serial-date';
 import type { Cell } from '../sheet';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export interface DateContext {
   currentYear: number;

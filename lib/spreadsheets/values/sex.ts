@@ -4,12 +4,14 @@ import { indexKeywords, toKeyword } from '../keywords';
 import type { Cell } from '../sheet';
 
 /** The meanings that programs give to bare digits in a sex column. */
-export const SEX_CODINGS = {
+export const SEX_CODINGS = ['cock0Hen1', 'cock1Hen0', 'cock1Hen2'] as const;
+export type SexCoding = (typeof SEX_CODINGS)[number];
+
+const SEXES_BY_CODE: Record<SexCoding, Record<string, Sex>> = {
   cock0Hen1: { 0: 'cock', 1: 'hen', 2: 'unknown', 3: 'unknown' },
   cock1Hen0: { 0: 'hen', 1: 'cock' },
   cock1Hen2: { 0: 'unknown', 1: 'cock', 2: 'hen', 3: 'unknown' },
-} satisfies Record<string, Record<string, Sex>>;
-export type SexCoding = keyof typeof SEX_CODINGS;
+};
 
 const SEXES_BY_KEYWORD = indexKeywords<Sex>({
   cock: `♂, m, c, cock, cocks, cock bird, male, males, young cock, old cock, yc, oc, Täuber, Tauber, Täuberich,
@@ -56,7 +58,7 @@ export function analyzeSexColumn(cells: readonly Cell[], coding?: SexCoding): Se
 
   function parseText(text: string): Sex | undefined {
     const code = getCode(text);
-    if (usesCodes && code) return coding && (SEX_CODINGS[coding] as Record<string, Sex>)[code];
+    if (usesCodes && code) return coding && SEXES_BY_CODE[coding][code];
     if (usesCounts && text === '1') return 'cock';
     if (usesCounts && /^0[,.]0$/.test(text)) return 'unknown';
     return isLetterHAmbiguous && toKeyword(text) === 'h' ? undefined : parseSexText(text);
