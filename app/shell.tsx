@@ -8,6 +8,7 @@ import { usePalette, useScheme } from '@/context/theme-context';
 import { useAccessChecks } from '@/hooks/use-access';
 import { useCloudSync } from '@/hooks/use-cloud-sync';
 import { useDeviceCalendarSync } from '@/hooks/use-device-calendar-sync';
+import { useIndexWarmUp } from '@/hooks/use-index-warm-up';
 import { useLoftState } from '@/hooks/use-loft';
 import { useReminderScheduling } from '@/hooks/use-reminder-scheduling';
 import { useStorageMaintenance } from '@/hooks/use-storage-maintenance';
@@ -32,6 +33,7 @@ function Toasts() {
 
 function BackgroundWork() {
   useAccessChecks();
+  useIndexWarmUp();
   useCloudSync();
   useStorageMaintenance();
   useDeviceCalendarSync();

@@ -1,6 +1,7 @@
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
 import type { Loft, View } from '@/lib/loft/loft';
+import { registerIndexBuilder } from '@/lib/loft/lookup';
 import type { Bird } from '@/lib/records';
 import { compareText, naturalKey, runsOf } from '@/lib/text/compare';
 
@@ -52,3 +53,6 @@ export function findBirds(loft: Loft, where: (bird: Bird) => boolean, search = '
   }
   return rest.length ? first.concat(rest) : first;
 }
+
+// Any search fills in the search key of every entry.
+registerIndexBuilder((loft) => findBirds(loft, () => false, '0'));

@@ -1,4 +1,5 @@
 import type { RecordOf, RecordType } from '@/lib/records';
+import { inSlices } from '@/lib/time/slices';
 
 import type { Loft, View } from './loft';
 
@@ -12,8 +13,12 @@ export interface Lookup<Found, By extends Key> {
 
 const NONE: readonly never[] = [];
 
-/** Builds every declared lookup ahead of its first use, one step each. */
 export const warmUps: ((loft: Loft) => unknown)[] = [];
+
+export const registerIndexBuilder = (buildIndex: (loft: Loft) => unknown) => void warmUps.push(buildIndex);
+
+/** Builds every registered index ahead of its first use, yielding between indexes. */
+export const buildIndexes = (loft: Loft) => inSlices(warmUps, (buildIndex) => buildIndex(loft));
 
 /** Declares a lookup of live records by key, such as the broods of a pair. Call it at module level. */
 export function lookup<Type extends RecordType, By extends Key>(
@@ -47,7 +52,7 @@ export function lookup<Type extends RecordType, By extends Key>(
       if (after) for (const key of distinctKeys(after)) groups.set(key, [...(groups.get(key) ?? []), after]);
     },
   };
-  warmUps.push((loft) => loft.view(view));
+  registerIndexBuilder((loft) => loft.view(view));
 
   const find = (loft: Loft, key: By | undefined) =>
     key === undefined ? NONE : (loft.view(view).get(key) ?? NONE);
