@@ -1,11 +1,11 @@
 import { StatTile } from '@/components/ui/stat-tile';
 import { useWording } from '@/hooks/use-wording';
 import { formatCompleteness, formatInbreeding } from '@/lib/pedigree/labels';
-import type { Bird } from '@/lib/records';
+import type { Parents } from '@/lib/pedigree/numbering';
 
 import { useInbreeding } from './use-inbreeding';
 
-export function InbreedingTile({ bird }: { bird: Bird }) {
+export function InbreedingTile({ bird }: { bird: Parents }) {
   const wording = useWording();
   const { t } = wording;
   const { result, failure } = useInbreeding(bird);

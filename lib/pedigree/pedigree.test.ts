@@ -89,7 +89,7 @@ describe('a cycle', () => {
 
   test('does not affect the other matings of a matrix', () => {
     const pedigree = createPedigree('A=B+? B=A+? S=F+m d=F+m u');
-    const results = runTaskSync(pedigree.analyzeMatrix(['A', 'S'], ['d', 'u']));
+    const results = runTaskSync(pedigree.analyzeMatrix(makePedigree('A S'), makePedigree('d u'))).flat();
     expect(results.map(({ coefficient }) => coefficient)).toEqual([undefined, undefined, 0.25, 0]);
   });
 });

@@ -1,4 +1,5 @@
 import type { Loft, View } from '@/lib/loft/loft';
+import type { Bird } from '@/lib/records';
 
 import { analyzeMatings, type InbreedingResult } from './matings';
 import type { GetParents, Parents } from './numbering';
@@ -9,7 +10,7 @@ const getMatingKey = ({ fatherId = '', motherId = '' }: Parents) => `${fatherId}
 function createPedigree(loft: Loft) {
   const getParents: GetParents = (id) => loft.get('bird', id);
   const resultByMating = new Map<string, InbreedingResult>();
-  let cachedMatrix: { key: string; results: InbreedingResult[] } | undefined;
+  let cachedMatrix: { key: string; rows: InbreedingResult[][] } | undefined;
 
   function* analyzeMating(mating: Parents = {}): Task<InbreedingResult> {
     const key = getMatingKey(mating);
@@ -18,18 +19,19 @@ function createPedigree(loft: Loft) {
     return result;
   }
 
-  /** One result for every cock with every hen, in row-major order with a row per cock. */
-  function* analyzeMatrix(cockIds: readonly string[], henIds: readonly string[]): Task<InbreedingResult[]> {
-    const key = `${cockIds.join()} ${henIds.join()}`;
-    if (cachedMatrix?.key === key) return cachedMatrix.results;
+  /** The results of every cock (row) with every hen (column). */
+  function* analyzeMatrix(cocks: readonly Bird[], hens: readonly Bird[]): Task<InbreedingResult[][]> {
+    const key = [cocks, hens].map((birds) => birds.map(({ id }) => id).join()).join(' ');
+    if (cachedMatrix?.key === key) return cachedMatrix.rows;
     const matings: Parents[] = [];
-    for (const fatherId of cockIds) {
-      for (const motherId of henIds) matings.push({ fatherId, motherId });
+    for (const cock of cocks) {
+      for (const hen of hens) matings.push({ fatherId: cock.id, motherId: hen.id });
       yield;
     }
     const results = yield* analyzeMatings(matings, getParents);
-    cachedMatrix = { key, results };
-    return results;
+    const rows = cocks.map((_, row) => results.slice(row * hens.length, (row + 1) * hens.length));
+    cachedMatrix = { key, rows };
+    return rows;
   }
 
   return {

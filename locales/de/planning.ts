@@ -52,4 +52,100 @@ export const relationships: typeof en.relationships = {
   },
 };
 
-export const planning: typeof en.planning = { title: 'Zuchtjahr planen' };
+export const mates: typeof en.mates = {
+  forBird: 'für {{ring}}',
+  count: {
+    cock_one: '{{count}} Täuber',
+    cock_other: '{{count}} Täuber',
+    hen_one: '{{count}} Täubin',
+    hen_other: '{{count}} Täubinnen',
+    pair_one: '{{count}} Verpaarung',
+    pair_other: '{{count}} Verpaarungen',
+  },
+  order: { inbreeding: 'Wenig verwandt', grade: 'Beste Note', colour: 'Farbe' },
+  sameBreedOnly: 'Gleiche Rasse',
+  unpairedOnly: 'Nur unverpaarte',
+  targetColour: 'Gewünschter Farbenschlag',
+  inbreeding: 'Inzucht',
+  inbreedingValue: 'Inzucht {{value}}',
+  chance: {
+    ofYoung: 'der Jungtiere',
+    cocksOnly: 'nur Täuber',
+    hensOnly: 'nur Täubinnen',
+    unknown: 'nicht vorhersagbar',
+  },
+  hasMate_one: '{{ring}} ist verpaart',
+  hasMate_other: 'Beide sind verpaart',
+  pair: 'Anpaaren',
+  pairNamed: '{{cock}} mit {{hen}} anpaaren',
+  paired: 'Angepaart',
+  created: 'Angepaart: {{pair}}',
+  planSeason: 'Ganzes Zuchtjahr planen',
+  tooYoung: 'Diese Taube ist noch ein Jungtier. Anpaaren können Sie sie, sobald sie als Alttier zählt.',
+  noChance: 'Soweit die Gene bekannt sind, bringt keiner dieser Partner diesen Farbenschlag.',
+  truncated: 'Sie sehen die {{limit}} aussichtsreichsten Verpaarungen.',
+  start: {
+    title: 'Was suchen Sie?',
+    text: 'Wählen Sie eine Taube, um ihre möglichen Partner zu vergleichen, oder einen Farbenschlag, um passende Verpaarungen in Ihrem Bestand zu finden.',
+    chooseBird: 'Taube wählen',
+    chooseColour: 'Farbenschlag wählen',
+  },
+  noMate: {
+    title: 'Kein Partner gefunden',
+    text: 'Als Partner gelten Alttiere des anderen Geschlechts, die im Bestand sind. Schalten Sie einen Filter aus, um mehr zu sehen.',
+  },
+  noPairing: {
+    title: 'Kein Paar bringt diese Farbe',
+    text: 'Soweit bekannt, tragen keine zwei Alttiere im Bestand die nötigen Gene. Schalten Sie einen Filter aus oder tragen Sie ein, wofür Ihre Tauben spalterbig sind.',
+  },
+};
+
+export const planning: typeof en.planning = {
+  outlook: 'Ausblick auf die Nachzucht',
+  pairingOn: 'Anpaaren am {{date}}',
+  birds: { cock: 'Täuber', hen: 'Täubinnen' },
+  meanInbreeding: 'Mittlere Inzucht',
+  unchecked_one: 'Die Gene einer Taube sind unbekannt. Ihre Verpaarung kann daher trotzdem schädlich sein.',
+  unchecked_other:
+    'Die Gene von {{count}} Tauben sind unbekannt. Deren Verpaarungen können daher trotzdem schädlich sein.',
+  pin: 'Festlegen',
+  pinned: 'Festgelegt',
+  pinOwn: 'Eigenes Paar festlegen',
+  forbid: 'Sperren',
+  wasForbidden: '{{pair}} gesperrt',
+  allow: 'Zulassen',
+  newBox: 'Neue Zelle {{code}}',
+  alreadyPaired: 'Schon ein Paar',
+  sections: { unpaired: 'Ohne Partner', forbidden: 'Gesperrte Paare' },
+  sectionNotes: {
+    unpaired:
+      'Jeder mögliche Partner ist vergeben, gesperrt, von anderer Rasse oder ergäbe eine schädliche Verpaarung, oder die Abstammung enthält eine Schleife.',
+    forbidden: 'Diese Paare schlägt der Plan nie vor.',
+  },
+  create_one: '{{count}} Zuchtpaar anlegen',
+  create_other: '{{count}} Zuchtpaare anlegen',
+  created_one: '{{count}} Zuchtpaar gespeichert',
+  created_other: '{{count}} Zuchtpaare gespeichert',
+  settings: {
+    title: 'Vorgaben zum Plan',
+    startedOn: 'Anpaaren am',
+    startedOnHint:
+      'Das Datum bestimmt das Zuchtjahr. Einplanen lassen sich Tauben, die bis dahin als Alttiere zählen.',
+    sameBreedOnly: 'Nur innerhalb einer Rasse anpaaren',
+    addMissingBoxes: 'Fehlende Nistzellen anlegen',
+    reset: 'Neu beginnen',
+    wasReset: 'Der Plan beginnt neu mit den markierten Tauben',
+  },
+  empty: {
+    title: 'Täuber und Täubinnen wählen',
+    text: 'Der Plan beginnt mit Ihren markierten Alttieren. Wählen Sie oben mindestens einen Täuber und eine Täubin, um die Paare mit der geringsten Inzucht zu sehen.',
+  },
+  harmful: {
+    title: 'Diese Verpaarung ist schädlich',
+    body: '{{cock}} × {{hen}}: Ein Teil der Nachzucht würde absterben oder leiden.',
+    agree: 'Trotzdem anpaaren',
+  },
+  cannotPair: '{{ring}} lässt sich nicht anpaaren. Das geht nur mit Alttieren im Bestand.',
+  tooManyBirds:
+    'Ein Plan fasst höchstens {{limit}} Täuber und {{limit}} Täubinnen. Wählen Sie weniger, zum Beispiel eine Rasse nach der anderen.',
+};

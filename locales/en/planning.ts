@@ -59,4 +59,98 @@ export const relationships = {
   none: { cock: 'No known kin', hen: 'No known kin', pair: 'No known kin' },
 };
 
-export const planning = { title: 'Plan the season' };
+export const mates = {
+  forBird: 'for {{ring}}',
+  count: {
+    cock_one: '{{count}} cock',
+    cock_other: '{{count}} cocks',
+    hen_one: '{{count}} hen',
+    hen_other: '{{count}} hens',
+    pair_one: '{{count}} pairing',
+    pair_other: '{{count}} pairings',
+  },
+  order: { inbreeding: 'Least related', grade: 'Best grade', colour: 'Colour' },
+  sameBreedOnly: 'Same breed',
+  unpairedOnly: 'Unpaired only',
+  targetColour: 'Wanted colour',
+  inbreeding: 'inbreeding',
+  inbreedingValue: 'Inbreeding {{value}}',
+  chance: {
+    ofYoung: 'of the young',
+    cocksOnly: 'cocks only',
+    hensOnly: 'hens only',
+    unknown: 'not predictable',
+  },
+  hasMate_one: '{{ring}} has a mate',
+  hasMate_other: 'Both have a mate',
+  pair: 'Pair',
+  pairNamed: 'Pair {{cock}} with {{hen}}',
+  paired: 'Paired',
+  created: 'Paired: {{pair}}',
+  planSeason: 'Plan the whole season',
+  tooYoung: 'This bird is still a youngster. You can pair it once it is an adult.',
+  noChance: 'As far as their genes are known, none of these mates gives this colour.',
+  truncated: 'These are the {{limit}} likeliest pairings.',
+  start: {
+    title: 'What are you looking for?',
+    text: 'Choose a bird to compare its possible mates, or a colour to see which pairings in your flock can give it.',
+    chooseBird: 'Choose a bird',
+    chooseColour: 'Choose a colour',
+  },
+  noMate: {
+    title: 'No mate found',
+    text: 'A mate is an adult of the other sex that is in the flock. Switch a filter off to see more.',
+  },
+  noPairing: {
+    title: 'No pairing gives this colour',
+    text: 'No two adults in the flock are known to carry its genes. Switch a filter off, or record what your birds carry.',
+  },
+};
+
+export const planning = {
+  outlook: 'Outlook for the young',
+  pairingOn: 'Pairing on {{date}}',
+  birds: { cock: 'Cocks', hen: 'Hens' },
+  meanInbreeding: 'Mean inbreeding',
+  unchecked_one: 'The genes of one bird are not known, so its pairing may still be harmful.',
+  unchecked_other: 'The genes of {{count}} birds are not known, so their pairings may still be harmful.',
+  pin: 'Pin',
+  pinned: 'Pinned',
+  pinOwn: 'Pin a pair of your own',
+  forbid: 'Forbid',
+  wasForbidden: '{{pair}} forbidden',
+  allow: 'Allow',
+  newBox: 'New box {{code}}',
+  alreadyPaired: 'Already a pair',
+  sections: { unpaired: 'Left over', forbidden: 'Forbidden pairs' },
+  sectionNotes: {
+    unpaired:
+      'Each possible mate is taken, forbidden, of another breed or a harmful match, or there is a loop in the pedigree.',
+    forbidden: 'The plan never proposes these.',
+  },
+  create_one: 'Create {{count}} pair',
+  create_other: 'Create {{count}} pairs',
+  created_one: '{{count}} pair saved',
+  created_other: '{{count}} pairs saved',
+  settings: {
+    title: 'Plan settings',
+    startedOn: 'Pairing date',
+    startedOnHint: 'It sets the season. Birds that are adults by then can be planned.',
+    sameBreedOnly: 'Pair within a breed only',
+    addMissingBoxes: 'Add nest boxes if too few are free',
+    reset: 'Start again',
+    wasReset: 'The plan starts again from the marked birds',
+  },
+  empty: {
+    title: 'Choose cocks and hens',
+    text: 'The plan starts with your marked adults. Choose at least one cock and one hen above to see the pairs with the least inbreeding.',
+  },
+  harmful: {
+    title: 'This pairing is harmful',
+    body: '{{cock}} × {{hen}}: some of the young would die or suffer.',
+    agree: 'Pair anyway',
+  },
+  cannotPair: '{{ring}} cannot be paired: only adults in the flock can.',
+  tooManyBirds:
+    'A plan holds at most {{limit}} cocks and {{limit}} hens. Choose fewer, for example one breed at a time.',
+};
