@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 
@@ -9,8 +8,8 @@ import { EventForm } from '@/components/calendar/event-form';
 import { LinkPanel } from '@/components/calendar/link-panel';
 import { MonthGrid } from '@/components/calendar/month-grid';
 import { MonthNavigation } from '@/components/calendar/month-navigation';
+import { TodayButton } from '@/components/calendar/today-button';
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
-import { IconButton } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
@@ -46,13 +45,7 @@ export function CalendarScreen() {
       subtitle={t('calendar.entryCount', { count: sumBy(days, ({ entryCount }) => entryCount) })}
       actions={
         <>
-          {selectedDay !== today && (
-            <IconButton
-              icon={CalendarClock}
-              label={t('calendar.today')}
-              onPress={() => setSelection(undefined)}
-            />
-          )}
+          {selectedDay !== today && <TodayButton onPress={() => setSelection(undefined)} />}
           <HeaderAdd label={t('calendar.event.add')} form={eventForm} />
         </>
       }
