@@ -10,7 +10,12 @@ import { usePress } from '@/components/ui/use-press';
 import { useApp } from '@/context/app-context';
 import { useWording } from '@/hooks/use-wording';
 import { addPhotos } from '@/lib/photos/actions';
-import { CameraPermissionError, type MediaStore, type PhotoOrigin } from '@/lib/photos/media';
+import {
+  CameraPermissionError,
+  type MediaStore,
+  type PhotoOrigin,
+  type PickedPhoto,
+} from '@/lib/photos/media';
 import { rethrowAsRefusal } from '@/lib/transfer/rethrow';
 
 export function AddPhotoButtons({ birdId, media }: { birdId: string; media: MediaStore }) {
@@ -25,13 +30,10 @@ export function AddPhotoButtons({ birdId, media }: { birdId: string; media: Medi
     return [];
   }
 
-  async function addPhotosFrom(origin: PhotoOrigin) {
-    setIsCameraDenied(false);
-    const pickedPhotos = await camera.pickPhotos(origin).catch(handlePickerError);
-    if (!pickedPhotos.length) return;
+  function savePhotos(pickedPhotos: PickedPhoto[]) {
     const count = pickedPhotos.length;
     const done = t('photos.added', { count });
-    await withProgress(t('photos.saving', { count }), (onProgress) =>
+    return withProgress(t('photos.saving', { count }), (onProgress) =>
       addPhotos(birdId, pickedPhotos, {
         camera,
         media,
@@ -39,6 +41,13 @@ export function AddPhotoButtons({ birdId, media }: { birdId: string; media: Medi
         commit: (action) => commit(action, { done }),
       }),
     );
+  }
+
+  async function addPhotosFrom(origin: PhotoOrigin) {
+    setIsCameraDenied(false);
+    const pickedPhotos = await camera.pickPhotos(origin).catch(handlePickerError);
+    // Access may have ended while the picker was open, and the paywall must not open under the progress sheet.
+    if (pickedPhotos.length) gated(() => savePhotos(pickedPhotos));
   }
 
   // `gated` returns at once, so `usePress` here keeps a double press from opening the picker twice.

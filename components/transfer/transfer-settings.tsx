@@ -12,7 +12,6 @@ import { Section } from '@/components/ui/section';
 import { ask, Sheet } from '@/components/ui/sheet';
 import { openSheet } from '@/components/ui/sheet-stack';
 import { Text } from '@/components/ui/text';
-import { usePress } from '@/components/ui/use-press';
 import { useApp } from '@/context/app-context';
 import { useSetting } from '@/hooks/use-setting';
 import { useWording } from '@/hooks/use-wording';
@@ -33,10 +32,8 @@ export function TransferSettings() {
   const app = useApp();
   const wording = useWording();
   const { t, moment } = wording;
-  const { gated, undo } = useEdit();
+  const { undo } = useEdit();
   const { importFile, restoreSnapshot } = useImport();
-  // `gated` returns at once, so `usePress` here keeps a double press from opening the picker twice.
-  const { press: startImport } = usePress(importFile);
   const undoableImport = useUndoableImport();
   const lastBackupAt = useSetting(lastBackupSetting);
   const hasSnapshotFailed = useSetting(snapshotFailedSetting);
@@ -55,7 +52,7 @@ export function TransferSettings() {
         <SnapshotList onSelect={close} />
       </Sheet>
     ));
-    if (snapshot) gated(() => restoreSnapshot(snapshot));
+    if (snapshot) restoreSnapshot(snapshot);
   }
 
   async function undoImport(saved: Saved) {
@@ -92,7 +89,7 @@ export function TransferSettings() {
           icon={FolderOpen}
           label={t('transfer.import.label')}
           detail={t('transfer.import.detail')}
-          onPress={() => gated(startImport)}
+          onPress={importFile}
         />
         {undoableImport && (
           <Row icon={Undo2} label={t('transfer.undo.label')} onPress={() => undoImport(undoableImport)} />

@@ -3,6 +3,7 @@ import { withProgress } from '@/components/ui/progress-sheet';
 import { ask } from '@/components/ui/sheet';
 import { openSheet } from '@/components/ui/sheet-stack';
 import { showToast } from '@/components/ui/toast';
+import { usePress } from '@/components/ui/use-press';
 import { useApp } from '@/context/app-context';
 import { useWording } from '@/hooks/use-wording';
 import type { Saved } from '@/lib/loft/undo';
@@ -17,12 +18,12 @@ import type { Snapshot } from '@/lib/transfer/snapshot-files';
 import { ImportPreviewSheet } from './import-preview-sheet';
 import { setLastImport } from './last-import';
 
-/** The import and repair flows. None of them rejects: a failure is shown in a sheet. */
+/** The import flows, which need Full Access, and the repair flows, which do not. A sheet shows any failure. */
 export function useImport() {
   const app = useApp();
   const wording = useWording();
   const { t, say, number } = wording;
-  const { commit } = useEdit();
+  const { commit, gated } = useEdit();
 
   const pickFile = () => app.files.pick().catch(rethrowAsRefusal('transfer.errors.readFailed'));
 
@@ -51,10 +52,7 @@ export function useImport() {
     return mode && { preview, mode };
   }
 
-  async function importSource(source: Source | undefined, title: string, modes: ImportMode[]) {
-    const confirmed = await confirmImport(source, title, modes);
-    if (!confirmed) return;
-    const { preview, mode } = confirmed;
+  async function saveImport(preview: ImportPreview, mode: ImportMode) {
     const done = (saved: Saved) => ({ text: describeResult(saved, preview) });
     const saved = await withProgress(t('transfer.import.busy'), (onProgress) =>
       applyImport(app, preview, {
@@ -66,6 +64,12 @@ export function useImport() {
     if (saved?.revisions.length) setLastImport(saved);
   }
 
+  async function importSource(source: Source | undefined, title: string, modes: ImportMode[]) {
+    const confirmed = await confirmImport(source, title, modes);
+    // Access may have ended during the preview, and the paywall must not open under the progress sheet.
+    if (confirmed) gated(() => saveImport(confirmed.preview, confirmed.mode).catch(showImportError));
+  }
+
   async function repairFromSource(source: Source | undefined) {
     const confirmed = await confirmImport(source, t('transfer.damage.title'), ['merge']);
     if (!confirmed) return;
@@ -75,13 +79,19 @@ export function useImport() {
     showToast({ text: t('transfer.damage.done', { count, total: number(count) }) });
   }
 
+  // `gated` returns at once, so `usePress` keeps a double press from opening the picker twice.
+  const { press: importPickedFile } = usePress(() =>
+    pickFile()
+      .then((source) => importSource(source, t('transfer.import.title'), ['merge', 'restore']))
+      .catch(showImportError),
+  );
+
   return {
-    importFile: () =>
-      pickFile()
-        .then((source) => importSource(source, t('transfer.import.title'), ['merge', 'restore']))
-        .catch(showImportError),
+    importFile: () => gated(importPickedFile),
     restoreSnapshot: ({ source }: Snapshot) =>
-      importSource(source, t('transfer.snapshots.restoreTitle'), ['restore']).catch(showImportError),
+      gated(() =>
+        importSource(source, t('transfer.snapshots.restoreTitle'), ['restore']).catch(showImportError),
+      ),
     repairFromFile: () => pickFile().then(repairFromSource).catch(showImportError),
     repairFromSnapshot: ({ source }: Snapshot) => repairFromSource(source).catch(showImportError),
   };

@@ -15,6 +15,7 @@ export const transfer: typeof en.transfer = {
     label: 'Sicherung erstellen',
     last: 'Zuletzt: {{time}}',
     never: 'Noch keine Sicherung',
+    restore: 'Sicherung einlesen',
     busy: 'Sicherung läuft …',
     done: 'Sicherung erstellt',
     missingPhotos_one: 'Sicherung erstellt. Ein Foto fehlt darin, weil es auf einem anderen Gerät liegt.',
@@ -48,7 +49,7 @@ export const transfer: typeof en.transfer = {
     },
     newPhotos: 'Zu kopierende Fotos',
     othersStay: 'Einträge, die es nur auf diesem Gerät gibt, bleiben unverändert.',
-    upToDate: 'Dieses Gerät hat bereits alle Einträge der Datei.',
+    upToDate: 'Dieses Gerät hat bereits alle diese Einträge.',
     incomplete: 'Diese Datei ist unvollständig: Beim Erstellen waren einige Einträge nicht lesbar.',
     duplicateRings_one:
       'Eine Ringnummer der Datei gehört auf diesem Gerät einer anderen Taube. Beide Tauben bleiben erhalten, und Sie können das danach klären.',
@@ -63,7 +64,7 @@ export const transfer: typeof en.transfer = {
     merge: { label: 'Zusammenführen', detail: 'Von jedem Eintrag gilt die neuere Fassung.' },
     restore: {
       label: 'Wiederherstellen',
-      detail: 'Es gilt die Datei, auch wenn Sie einen Eintrag später geändert oder gelöscht haben.',
+      detail: 'Es gilt dieser Stand, auch wenn Sie einen Eintrag später geändert oder gelöscht haben.',
     },
   },
   undo: {

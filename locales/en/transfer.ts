@@ -13,6 +13,7 @@ export const transfer = {
     label: 'Make a full backup',
     last: 'Last backup: {{time}}',
     never: 'No backup made yet',
+    restore: 'Restore a backup',
     busy: 'Making the backup …',
     done: 'Backup created',
     missingPhotos_one: 'Backup created, without one photo that is on another device.',
@@ -45,7 +46,7 @@ export const transfer = {
     },
     newPhotos: 'Photos to copy',
     othersStay: 'Records that are only on this device stay as they are.',
-    upToDate: 'This device already has every record in the file.',
+    upToDate: 'This device already has all of these records.',
     incomplete: 'This file is incomplete: some records could not be read when it was made.',
     duplicateRings_one:
       'One ring in the file belongs to another bird on this device. Both birds are kept, for you to settle afterwards.',
@@ -58,7 +59,10 @@ export const transfer = {
   },
   modes: {
     merge: { label: 'Merge', detail: 'The newer version of each record wins.' },
-    restore: { label: 'Restore', detail: 'The file wins, also where you changed or deleted a record later.' },
+    restore: {
+      label: 'Restore',
+      detail: 'The saved version wins, also where you changed or deleted a record later.',
+    },
   },
   undo: {
     label: 'Undo the last import',
