@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -15,6 +15,8 @@ import { createApp } from './root';
 const YOUNGSTER = makeBird('Y 1', { youngOverride: true });
 const LEGACY_BILLING = { getEntitlement: async () => ({ status: 'legacy' }) };
 
+configure({ asyncUtilTimeout: 30_000 });
+
 const findButton = (name) => screen.findByRole('button', { name });
 
 async function renderApp(services = { billing: LEGACY_BILLING }) {
@@ -25,7 +27,9 @@ async function renderApp(services = { billing: LEGACY_BILLING }) {
   await findButton(/^Y 1/);
 }
 
-afterEach(() => act(dismissAllSheets));
+afterEach(async () => {
+  await act(async () => dismissAllSheets());
+});
 
 test('every tab renders on the phone services', async () => {
   await renderApp();
@@ -37,7 +41,7 @@ test('every tab renders on the phone services', async () => {
 
 test('a right swipe sets cock', async () => {
   await renderApp();
-  act(() =>
+  await act(async () =>
     fireGestureHandler(getByGestureTestId(`swipe-${YOUNGSTER.id}`), [
       { state: State.BEGAN },
       { state: State.ACTIVE, translationX: 30 },

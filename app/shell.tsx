@@ -54,9 +54,9 @@ export function Shell() {
         <SheetStack>
           <Navigator />
         </SheetStack>
+        {isOpen && <BackgroundWork />}
       </CrashBoundary>
       <Toasts />
-      {isOpen && <BackgroundWork />}
     </NavigationContainer>
   );
 }

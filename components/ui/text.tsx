@@ -1,5 +1,10 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { cx } from './cx';
 
@@ -31,7 +36,8 @@ export function Text({ variant, tabular, className, style, ...props }: TextProps
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       className={cx(looks({ variant }), className)}
-      style={tabular ? [TABULAR, style] : style}
+      // Flattened, because NativeWind mutates a style array, which the React Compiler reuses across renders.
+      style={tabular ? StyleSheet.flatten([TABULAR, style]) : style}
       {...props}
     />
   );

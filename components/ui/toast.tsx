@@ -28,7 +28,7 @@ function NoticeCard({ text, actions = [], alert }: Notice) {
     <View
       role={alert ? 'alert' : 'status'}
       testID="toast"
-      className="min-h-14 w-[94%] max-w-page flex-row flex-wrap items-center justify-end self-center rounded-2xl bg-toast px-2 py-1"
+      className="min-h-14 w-[94%] max-w-page flex-row flex-wrap content-center items-center justify-end self-center rounded-2xl bg-toast px-2 py-1"
     >
       <View className="min-w-40 flex-1 flex-row items-center gap-2 p-2">
         {alert && <Icon icon={CircleAlert} tone="toast-foreground" />}

@@ -27,10 +27,16 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-// These two look up their native module on import.
+// These libraries look up their native module on import.
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  getAllScheduledNotificationsAsync: async () => [],
+}));

@@ -12,6 +12,7 @@ export const TODAY = '2026-06-01';
 export interface Start {
   records?: StoredRecord[];
   access?: AccessStatus;
+  purchaseBehaviour?: 'works' | 'failing';
   /** Device settings by name, such as `{ language: 'de', theme: 'dark' }`. */
   settings?: Record<string, unknown>;
   /** The day on which the clock starts, or `real`. */
@@ -34,13 +35,21 @@ export class Phone {
     });
   }
 
-  async start({ records = [], access = 'trial', settings = {}, today = TODAY, online = false }: Start = {}) {
+  async start({
+    records = [],
+    access = 'trial',
+    purchaseBehaviour = 'works',
+    settings = {},
+    today = TODAY,
+    online = false,
+  }: Start = {}) {
     const { page } = this;
     const storage = new TestStorage();
     if (records.length) await replaceLoft(storage, records);
     const expiresAt = { none: null, legacy: null, expired: '2026-01-01T00:00:00.000Z' }[access as string];
     const state = {
       status: access,
+      behaviour: purchaseBehaviour,
       expiresAt: expiresAt === undefined ? '2099-01-01T00:00:00.000Z' : expiresAt,
     };
     storage.values.set('dev/billing', JSON.stringify({ state, version: 0 }));
