@@ -1,1 +1,4 @@
-export const createEmulatedFirebase = () => ({});
+import { createLazyServices } from '@/services/firebase';
+
+export const createEmulatedFirebase = () =>
+  createLazyServices(async () => (await import('./firebase-client')).createDevClient());

@@ -1,6 +1,67 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+import { KeepAllButton, MergeAllButton } from '@/components/sync/bulk-actions';
+import { DuplicateCard } from '@/components/sync/duplicate-card';
+import { LoopCard } from '@/components/sync/loop-card';
+import { OverwrittenCard } from '@/components/sync/overwritten-card';
+import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { useProblems } from '@/hooks/use-cloud-sync';
+import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
+import { listConflictingGroups } from '@/lib/sync/duplicates';
+import type { Problem } from '@/lib/sync/problems';
+
+function renderProblem(problem: Problem) {
+  switch (problem.kind) {
+    case 'loop':
+      return <LoopCard links={problem.links} />;
+    case 'overwritten':
+      return <OverwrittenCard {...problem.edit} />;
+    case 'duplicate':
+      return <DuplicateCard pair={problem.pair} />;
+  }
+}
 
 export function SettleScreen() {
-  return <Screen title={useWording().t('sync.title')}>{null}</Screen>;
+  const { t } = useWording();
+  const loft = useLoft();
+  const problems = useProblems();
+  const conflictIds = problems.flatMap((problem) =>
+    problem.kind === 'overwritten' ? [problem.edit.conflict.id] : [],
+  );
+  const matchingPairs = problems
+    .flatMap((problem) => (problem.kind === 'duplicate' ? [problem.pair] : []))
+    .filter((pair) => listConflictingGroups(loft, pair).length === 0);
+  const canMergeAll = matchingPairs.length > 1;
+  const canKeepAll = conflictIds.length > 1;
+  const bulkActions = (
+    <>
+      {canMergeAll && <MergeAllButton pairs={matchingPairs} />}
+      {canKeepAll && <KeepAllButton conflictIds={conflictIds} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('sync.settle.title')}
+      subtitle={problems.length > 0 && t('sync.settle.count', { count: problems.length })}
+    >
+      <List
+        items={problems}
+        keyOf={({ key }) => key}
+        kindOf={({ kind }) => kind}
+        renderItem={renderProblem}
+        header={canMergeAll || canKeepAll ? bulkActions : undefined}
+        empty={
+          <EmptyState
+            icon={CircleCheck}
+            title={t('sync.settle.emptyTitle')}
+            text={t('sync.settle.emptyText')}
+          />
+        }
+      />
+    </Screen>
+  );
 }
