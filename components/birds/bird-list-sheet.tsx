@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { Sheet } from '@/components/ui/sheet';
 import { useDismiss } from '@/components/ui/sheet-stack';
+import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useWording } from '@/hooks/use-wording';
 import type { Bird } from '@/lib/records';
@@ -17,10 +18,12 @@ interface BirdListSheetProps {
   header: ReactElement;
   birds: readonly Bird[];
   editForm: ReactElement;
+  /** The text above each bird. */
+  formatCaption?(bird: Bird): string;
 }
 
 /** A record's details above the birds that it concerns. Readable without Full Access. */
-export function BirdListSheet({ title, header, birds, editForm }: BirdListSheetProps) {
+export function BirdListSheet({ title, header, birds, editForm, formatCaption }: BirdListSheetProps) {
   const { t } = useWording();
   const { openForm } = useEdit();
   const dismiss = useDismiss();
@@ -43,7 +46,12 @@ export function BirdListSheet({ title, header, birds, editForm }: BirdListSheetP
         header={header}
         items={birds}
         keyOf={({ id }) => id}
-        renderItem={(bird) => <BirdLink bird={bird} onPress={() => openBird(bird.id)} />}
+        renderItem={(bird) => (
+          <>
+            {formatCaption && <Text className="p-1 font-semibold text-sm">{formatCaption(bird)}</Text>}
+            <BirdLink bird={bird} onPress={() => openBird(bird.id)} />
+          </>
+        )}
       />
     </Sheet>
   );

@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { ringWithYear } from '@/lib/birds/ring';
 import { deleteFinanceEntry, findBirdsByPriceEntry } from '@/lib/finances/actions';
-import { formatCategory, listCategories } from '@/lib/finances/categories';
+import { formatCategory, listCategories, normaliseCategory } from '@/lib/finances/categories';
 import { financeFormSchema } from '@/lib/finances/form';
 import { saveRecord } from '@/lib/loft/action';
 import type { FinanceEntry, FinanceType } from '@/lib/records';
@@ -32,7 +32,7 @@ export function FinanceForm({ entry, onSaved }: FinanceFormProps) {
   const today = useToday();
   const form = useZodForm(financeFormSchema, {
     type: entry?.type ?? 'expense',
-    category: entry?.category ?? '',
+    category: normaliseCategory(entry?.category ?? ''),
     ...useMoneyInput(entry?.id),
     date: entry?.date ?? today,
     note: entry?.note ?? '',
@@ -77,7 +77,7 @@ export function FinanceForm({ entry, onSaved }: FinanceFormProps) {
         name="category"
         label={t('finances.fields.category')}
         options={categories.map((value) => ({ value, label: formatCategory(value, wording) }))}
-        onAdd={async (name) => ({ value: name, label: name })}
+        onAdd={async (name) => ({ value: normaliseCategory(name), label: name })}
       />
       <MoneyFields control={control} amountLabel={t('finances.fields.amount')} />
       <DateField control={control} name="date" label={t('common.date')} />

@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { BarChart } from '@/components/ui/bar-chart';
 import { BarList } from '@/components/ui/bar-list';
 import { Card } from '@/components/ui/card';
-import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
+import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/use-wording';
 import { formatCategory } from '@/lib/finances/categories';
 import type { SeasonSummary } from '@/lib/finances/totals';
@@ -35,7 +36,8 @@ function CategoryChart({ summary: { categories, currency } }: { summary: SeasonS
   const wording = useWording();
   const maxCents = Math.max(...TYPES.map((type) => categories[type][0]?.cents ?? 0));
   return TYPES.filter((type) => categories[type].length > 0).map((type) => (
-    <Section key={type} title={wording.t(`finances.totals.${type}`)}>
+    <View key={type} className="gap-2 pt-1">
+      <Text variant="label">{wording.t(`finances.totals.${type}`)}</Text>
       <BarList
         tone={TONES[type]}
         maxValue={maxCents}
@@ -45,7 +47,7 @@ function CategoryChart({ summary: { categories, currency } }: { summary: SeasonS
           text: wording.money(cents, currency),
         }))}
       />
-    </Section>
+    </View>
   ));
 }
 

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { listContactBirds } from '@/lib/movements/contacts';
-import { formatHandoverCounts } from '@/lib/movements/labels';
+import { formatHandoverCounts, formatHandovers } from '@/lib/movements/labels';
 import type { Contact } from '@/lib/records';
 
 import { ContactForm } from './contact-form';
@@ -21,6 +21,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
     <BirdListSheet
       title={name}
       birds={listContactBirds(loft, id)}
+      formatCaption={(bird) => formatHandovers(loft, bird, id, wording)}
       editForm={<ContactForm contact={contact} onDeleted={dismiss} />}
       header={
         <>

@@ -24,14 +24,13 @@ function RankingCard({ birdId, bestResult, results }: BirdRanking) {
   const loft = useLoft();
   const go = useGo();
   const bird = loft.get('bird', birdId);
+  const variety = bird && breedAndColour(loft, bird, wording);
   return (
-    <Card className="gap-1" onPress={() => go('Bird', { id: birdId })}>
-      <CardHead
-        title={linkedRing(loft, birdId, wording, ringWithYear)}
-        detail={bird && breedAndColour(loft, bird, wording)}
-      >
+    <Card className="gap-0.5" onPress={() => go('Bird', { id: birdId })}>
+      <CardHead title={linkedRing(loft, birdId, wording, ringWithYear)}>
         <GradeLabel result={bestResult} />
       </CardHead>
+      {variety ? <Text variant="muted">{variety}</Text> : null}
       {results.map((result) => (
         <View key={result.id} className="flex-row flex-wrap justify-between gap-x-3">
           <Text className="max-w-full text-sm">{getShowOfResult(loft, result).name}</Text>

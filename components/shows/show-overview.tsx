@@ -1,7 +1,9 @@
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import Printer from 'lucide-react-native/icons/printer';
 
 import { AddButton } from '@/components/editing/add-buttons';
 import { useEdit } from '@/components/editing/use-edit';
+import { openReport } from '@/components/reports/report-sheet';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
 import { useToday } from '@/hooks/use-today';
@@ -44,6 +46,14 @@ export function ShowOverview({ show, results }: { show: ShowInfo; results: reado
         <EnterBirdsButton show={show} variant="soft" />
         {hasStarted && (
           <AddButton variant="soft" label={t('shows.addResult')} form={<ResultForm showId={show.id} />} />
+        )}
+        {!bestResult && (
+          <Button
+            variant="soft"
+            icon={Printer}
+            label={t('reports.kinds.vaccinations.title')}
+            onPress={() => openReport({ kind: 'vaccinations', showId: show.id })}
+          />
         )}
       </ButtonRow>
     </>

@@ -106,8 +106,8 @@ export function BarChart({ label, series, groups, formatValue, formatTick, maxVa
                 className="grow gap-1"
               >
                 <View
-                  className="flex-row items-end justify-center gap-px px-0.5"
-                  style={{ height: PLOT_HEIGHT }}
+                  className="flex-row items-end justify-center gap-px"
+                  style={{ height: PLOT_HEIGHT, paddingHorizontal: series.length > 2 ? 6 : 2 }}
                 >
                   {series.map(({ label: seriesLabel, tone }, index) => {
                     const height = ((group.values[index] ?? 0) / axisMax) * PLOT_HEIGHT;

@@ -36,7 +36,7 @@ const REMARKS: Translations[] = [
   ],
 ];
 
-const POINTS_OF_MARKED_BIRDS = [94, 95, 95, 96, 96, 97];
+const POINTS_OF_MARKED_BIRDS = [93, 94, 94, 95, 95, 95, 95, 96, 96, 96, 97];
 const POINTS_OF_OTHER_BIRDS = [91, 92, 93, 93, 93, 94, 94, 94, 95, 95, 96];
 const MIN_AGE_DAYS = 120;
 const MAX_ENTRY_COUNT = 24;

@@ -1,7 +1,11 @@
+import { once } from 'es-toolkit';
+
 import type { Loft } from '@/lib/loft/loft';
 import { lookup } from '@/lib/loft/lookup';
 import type { FinanceType } from '@/lib/records';
-import type { Wording } from '@/lib/text/wording';
+import { searchKey } from '@/lib/text/compare';
+import { wordingIn, type Wording } from '@/lib/text/wording';
+import { LANGUAGES } from '@/locales';
 
 export const BUILT_IN_CATEGORIES = {
   income: ['birdSales', 'prizeMoney', 'other'],
@@ -25,13 +29,26 @@ const BUILT_IN_IDS = new Set<string>([...BUILT_IN_CATEGORIES.income, ...BUILT_IN
 
 const isBuiltIn = (category: string): category is BuiltInCategory => BUILT_IN_IDS.has(category);
 
+const getIdsByLabel = once(
+  () =>
+    new Map(
+      LANGUAGES.flatMap((language) =>
+        [...BUILT_IN_IDS].map((id) => [searchKey(formatCategory(id, wordingIn(language))), id]),
+      ),
+    ),
+);
+
+/** Maps the label of a built-in category in either language, such as `Futter`, to its id. */
+export const normaliseCategory = (category: string): string =>
+  isBuiltIn(category) ? category : (getIdsByLabel().get(searchKey(category)) ?? category);
+
 /** Translates a built-in id, and returns a user-defined `category` unchanged. */
 export const formatCategory = (category: string, { t }: Wording): string =>
   isBuiltIn(category) ? t(`finances.categories.${category}`) : category;
 
 const createCustomCategoryLookup = (type: FinanceType) =>
   lookup('financeEntry', (entry) =>
-    entry.type === type && !isBuiltIn(entry.category) ? [entry.category] : [],
+    entry.type === type && !isBuiltIn(normaliseCategory(entry.category)) ? [entry.category] : [],
   );
 
 const CUSTOM_CATEGORY_LOOKUPS = {

@@ -1,6 +1,8 @@
 import type { FinanceEntry, FinanceType } from '@/lib/records';
 import { monthOf } from '@/lib/time/day';
 
+import { normaliseCategory } from './categories';
+
 /** An undefined field matches every entry. */
 export interface FinanceFilter {
   currency?: string;
@@ -18,6 +20,6 @@ export const filterEntries = (
     (entry) =>
       (!currency || entry.currency === currency) &&
       (!type || entry.type === type) &&
-      (!category || entry.category === category) &&
+      (!category || normaliseCategory(entry.category) === category) &&
       (!month || monthOf(entry.date) === month),
   );

@@ -1,10 +1,12 @@
-import { groupBy, range, sumBy, uniq } from 'es-toolkit';
+import { groupBy, range, sumBy } from 'es-toolkit';
 
 import type { Loft } from '@/lib/loft/loft';
 import { lookup } from '@/lib/loft/lookup';
 import type { FinanceEntry, FinanceType } from '@/lib/records';
 import { compareText } from '@/lib/text/compare';
 import { monthOf, yearOf } from '@/lib/time/day';
+
+import { normaliseCategory } from './categories';
 
 export type Totals = Record<FinanceType | 'balance', number>;
 
@@ -40,13 +42,16 @@ function computeTotals(entries: readonly FinanceEntry[]): Totals {
   return { income, expense, balance: income - expense };
 }
 
-const sumByCategory = (entries: readonly FinanceEntry[]) =>
-  uniq(entries.map((entry) => entry.category))
-    .map((category) => ({
-      category,
-      cents: sumCents(entries.filter((entry) => entry.category === category)),
-    }))
+function sumByCategory(entries: readonly FinanceEntry[]) {
+  const centsByCategory = new Map<string, number>();
+  for (const entry of entries) {
+    const category = normaliseCategory(entry.category);
+    centsByCategory.set(category, (centsByCategory.get(category) ?? 0) + entry.amountCents);
+  }
+  return [...centsByCategory]
+    .map(([category, cents]) => ({ category, cents }))
     .sort((a, b) => b.cents - a.cents || compareText(a.category, b.category));
+}
 
 function sumByMonth(entries: readonly FinanceEntry[], season: number) {
   const entriesByMonth = groupBy(entries, (entry) => monthOf(entry.date));

@@ -2,7 +2,7 @@ import { compact, uniq, uniqBy } from 'es-toolkit';
 
 import { sortBirds } from '@/lib/birds/roster';
 import type { Loft, View } from '@/lib/loft/loft';
-import { warmUps } from '@/lib/loft/lookup';
+import { registerIndexBuilder } from '@/lib/loft/lookup';
 import { healthOfBird } from '@/lib/loft/relations';
 import type { Bird, HealthEntry, HealthKind } from '@/lib/records';
 import { compareText } from '@/lib/text/compare';
@@ -59,7 +59,7 @@ const groupView: View<'healthEntry', GroupIndex> = {
     if (after) addToIndex(index, after);
   },
 };
-warmUps.push((loft) => loft.view(groupView));
+registerIndexBuilder((loft) => loft.view(groupView));
 
 /** The years that have entries, latest first. */
 export const listHealthYears = (loft: Loft): number[] =>

@@ -1,7 +1,10 @@
+import { compact } from 'es-toolkit';
+
 import { dotted } from '@/lib/birds/labels';
 import type { Loft } from '@/lib/loft/loft';
 import type { Bird } from '@/lib/records';
 import type { Wording } from '@/lib/text/wording';
+import type { Day } from '@/lib/time/day';
 
 import { findBirdsByBuyer, findBirdsBySeller } from './contacts';
 
@@ -36,4 +39,18 @@ export function formatHandoverCounts(loft: Loft, contactId: string, { t }: Wordi
     receivedCount > 0 && t('contacts.received', { count: receivedCount }),
     suppliedCount > 0 && t('contacts.supplied', { count: suppliedCount }),
   );
+}
+
+/** One line per handover of `bird` with the contact, such as `Sold · 1 Jun 2026 · €25.00`. */
+export function formatHandovers(loft: Loft, bird: Bird, contactId: string, wording: Wording): string {
+  const { t, day } = wording;
+  const formatLine = (label: string, date: Day | undefined, entryId: string | undefined) =>
+    dotted(label, date && day(date, 'short'), formatPrice(loft, entryId, wording));
+  const departureLabel = t(
+    bird.departureReason ? `movements.reasons.${bird.departureReason}` : 'movements.departure',
+  );
+  return compact([
+    bird.buyerId === contactId && formatLine(departureLabel, bird.greyedAt, bird.saleEntryId),
+    bird.sellerId === contactId && formatLine(t('movements.arrival'), bird.arrivedOn, bird.purchaseEntryId),
+  ]).join('\n');
 }
