@@ -4,7 +4,7 @@ import { linkedRing } from '@/lib/birds/labels';
 import { ringWithYear } from '@/lib/birds/ring';
 import { breedName, colourName } from '@/lib/catalogue';
 import type { Bird } from '@/lib/records';
-import { findBestResult, formatGradeWithAward } from '@/lib/shows/grades';
+import { findBestResult, formatGrade } from '@/lib/shows/grades';
 import type { Wording } from '@/lib/text/wording';
 import type { Day } from '@/lib/time/day';
 
@@ -20,11 +20,7 @@ export const createDateFormatter = (wording: Wording) =>
 export function createBirdColumns({ loft, wording }: ReportContext) {
   const { t, language } = wording;
   const formatDate = createDateFormatter(wording);
-  const createParentColumn = (field: 'fatherId' | 'motherId'): Column<Bird> => ({
-    label: t(`birds.fields.${field}`),
-    width: 112,
-    getCell: (bird) => ({ text: bird[field] && linkedRing(loft, bird[field], wording, ringWithYear) }),
-  });
+  const formatParent = (id: string | undefined) => id && linkedRing(loft, id, wording, ringWithYear);
   return {
     rowNumber: {
       label: t('reports.columns.rowNumber'),
@@ -34,17 +30,15 @@ export function createBirdColumns({ loft, wording }: ReportContext) {
     },
     ring: {
       label: t('birds.fields.ringNumber'),
-      width: 124,
+      width: 120,
       getCell: (bird) => ({ text: ringWithYear(bird), isBold: true }),
     },
-    ringWithMark: {
-      label: t('birds.fields.ringNumber'),
-      width: 134,
-      getCell: (bird) => ({
-        text: ringWithYear(bird),
-        isBold: true,
-        symbol: bird.marked ? 'mark' : undefined,
-      }),
+    mark: {
+      label: '',
+      labelSymbol: 'mark',
+      width: 23,
+      align: 'center',
+      getCell: ({ marked }) => (marked ? { symbol: 'mark' } : {}),
     },
     sex: {
       label: t('reports.columns.sex'),
@@ -54,7 +48,7 @@ export function createBirdColumns({ loft, wording }: ReportContext) {
     },
     colour: {
       label: t('birds.fields.colourVariety'),
-      width: 140,
+      width: 136,
       getCell: ({ colourId }) => ({ text: colourName(loft, colourId, language) }),
     },
     breedAndColour: {
@@ -70,14 +64,30 @@ export function createBirdColumns({ loft, wording }: ReportContext) {
       width: 86,
       getCell: ({ hatchDate }) => ({ text: formatDate(hatchDate) }),
     },
-    father: createParentColumn('fatherId'),
-    mother: createParentColumn('motherId'),
+    father: {
+      label: t('birds.fields.fatherId'),
+      width: 112,
+      getCell: ({ fatherId }) => ({ text: formatParent(fatherId) }),
+    },
+    mother: {
+      label: t('birds.fields.motherId'),
+      width: 112,
+      getCell: ({ motherId }) => ({ text: formatParent(motherId) }),
+    },
+    parents: {
+      label: t('reports.columns.parents'),
+      width: 124,
+      getCell: ({ fatherId, motherId }) =>
+        fatherId || motherId
+          ? { text: [fatherId, motherId].map((id) => formatParent(id) ?? '–').join('\n') }
+          : {},
+    },
     bestGrade: {
       label: t('reports.columns.bestGrade'),
       width: 80,
       getCell({ id }) {
         const result = findBestResult(loft, id);
-        return { text: result && formatGradeWithAward(result, wording) };
+        return { text: result && formatGrade(result, wording) };
       },
     },
   } satisfies Record<string, Column<Bird>>;

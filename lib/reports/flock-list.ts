@@ -28,7 +28,7 @@ export function renderFlockList(request: RequestOf<'flock'>, context: ReportCont
     (bird) => !bird.greyed && (!request.breedId || bird.breedId === request.breedId),
   );
   const youngCount = birds.filter(youngTest(loft, today)).length;
-  const { rowNumber, ringWithMark, sex, colour, hatchDate, father, mother } = createBirdColumns(context);
+  const { rowNumber, ring, mark, sex, colour, hatchDate, father, mother } = createBirdColumns(context);
   const originLabel = t('birds.fields.origin');
 
   return renderTableReport(
@@ -42,7 +42,7 @@ export function renderFlockList(request: RequestOf<'flock'>, context: ReportCont
         { label: t('birds.groups.adult'), value: number(birds.length - youngCount) },
         { label: t('birds.groups.young'), value: number(youngCount) },
       ],
-      columns: [rowNumber, ringWithMark, sex, colour, hatchDate, father, mother],
+      columns: [rowNumber, ring, mark, sex, colour, hatchDate, father, mother],
       groups: groupByBreed(loft, birds, wording).map((group) => ({
         heading: { title: group.name, detail: t('birds.count.birds', { count: group.birds.length }) },
         items: group.birds,

@@ -11,7 +11,7 @@ export interface Notice {
 
 const NOTICE_STYLES = markup`
 .code { margin: 36px 0; padding: 28px 16px; border: 2px solid var(--ink); border-radius: 12px; text-align: center; font: bold 28px/40px Menlo, monospace }
-.paragraph { margin-bottom: 14px; ${formatFontStyle(16)} }`;
+.paragraph { margin-bottom: 14px; ${formatFontStyle({ size: 16 })} }`;
 
 export function renderNotice({ title, code, paragraphs }: Notice, context: PageContext): PagedDocument {
   const content = markup`<p class="code">${code}</p>${paragraphs.map((text) => markup`<p class="paragraph">${text}</p>`)}`;

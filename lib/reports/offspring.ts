@@ -84,7 +84,7 @@ function createHeading({ pair, birds }: Siblings, season: number, { loft, wordin
   return {
     title: dotted(boxName(loft.get('nestBox', pair?.nestBoxId), wording), parentRings.join(' × ')),
     detail: dotted(
-      breeds.length === 1 && breeds[0],
+      breeds.join(', '),
       broods.length > 0 && wording.t('reports.offspring.broodTotals', broodTotals),
     ),
   };
@@ -96,10 +96,10 @@ export function renderOffspring(request: RequestOf<'offspring'>, context: Report
   const season = request.season ?? findLatestOffspringSeason(loft) ?? yearOf(today);
   const groups = groupOffspring(loft, season);
   const birds = groups.flatMap((group) => group.birds);
-  const { rowNumber, ringWithMark, sex, colour, hatchDate, bestGrade } = createBirdColumns(context);
+  const { rowNumber, ring, mark, sex, colour, hatchDate, bestGrade } = createBirdColumns(context);
   const departure: Column<Bird> = {
     label: t('movements.departure'),
-    width: 90,
+    width: 84,
     getCell: ({ greyed, departureReason }) =>
       greyed ? { text: departureReason ? t(`movements.reasons.${departureReason}`) : t('birds.left') } : {},
   };
@@ -116,7 +116,7 @@ export function renderOffspring(request: RequestOf<'offspring'>, context: Report
         { label: t('birds.marked'), value: number(birds.filter(({ marked }) => marked).length) },
         { label: t('reports.figures.inFlock'), value: number(birds.filter(({ greyed }) => !greyed).length) },
       ],
-      columns: [rowNumber, ringWithMark, sex, { ...colour, width: 190 }, hatchDate, bestGrade, departure],
+      columns: [rowNumber, ring, mark, sex, { ...colour, width: 196 }, hatchDate, bestGrade, departure],
       groups: groups.map((group) => ({ heading: createHeading(group, season, context), items: group.birds })),
     },
     context,

@@ -10,6 +10,7 @@ import { readNewestPhotoDataUri } from '@/lib/photos/bird-photos';
 import type { Bird } from '@/lib/records';
 import { compareResults, formatGradeWithAward, isJudged } from '@/lib/shows/grades';
 import { Refusal } from '@/lib/text/message';
+import { yearOf } from '@/lib/time/day';
 
 import { fitParagraphs, type Paragraph } from './layout/fit-text';
 import { markup } from './layout/markup';
@@ -30,7 +31,7 @@ const CERTIFICATE_STYLES = markup`${CHART_STYLES}
 .content { display: flex }
 .subject { flex: none; display: flex; flex-direction: column; width: ${PANEL_WIDTH}px; padding: ${PANEL_INSET - 2}px; border: 2px solid var(--primary); border-radius: 8px }
 .subject img { height: ${PHOTO_HEIGHT - 10}px; width: 100%; margin-bottom: 10px; object-fit: contain }
-.signature { margin-top: auto; padding-top: 3px; border-top: 1px solid var(--ink); ${formatFontStyle(10)} }`;
+.signature { margin-top: auto; padding-top: 3px; border-top: 1px solid var(--ink); ${formatFontStyle({ size: 10 })} }`;
 
 /** A `Refusal` of the calculation becomes a `warning`, so that the pedigree can still be printed. */
 async function describeInbreeding(bird: Bird, { loft, wording }: ReportContext) {
@@ -58,10 +59,7 @@ function describeSubject(
     .sort(compareResults)
     .slice(0, MAX_RESULT_COUNT)
     .map((result) =>
-      dotted(
-        formatGradeWithAward(result, wording),
-        `${result.showName}, ${wording.day(result.date, 'short')}`,
-      ),
+      dotted(formatGradeWithAward(result, wording), `${result.showName} (${yearOf(result.date)})`),
     );
   const facts = [
     { label: t('birds.fields.sex'), value: sex && t(`sex.${sex}`) },
@@ -76,7 +74,7 @@ function describeSubject(
     {
       text: SYMBOL_PLACEHOLDER + ring,
       content: markup`${sex && renderSymbol(sex, wording)}${ring}`,
-      className: 'strong',
+      isBold: true,
       fontSizeOffset: 6,
     },
     ...facts.flatMap(({ label, value }) =>

@@ -16,16 +16,18 @@ import type { ReportContext } from './report';
 
 /** The parents first. Later generations have lower boxes, so they get a larger `widthShare`. */
 const GENERATION_STYLES = [
-  { widthShare: 0.205, maxFontSize: 13, isCompact: false },
-  { widthShare: 0.215, maxFontSize: 12, isCompact: false },
-  { widthShare: 0.245, maxFontSize: 11, isCompact: true },
-  { widthShare: 0.335, maxFontSize: 11, isCompact: true },
+  { widthShare: 0.205, maxFontSize: 12, isCompact: false },
+  { widthShare: 0.205, maxFontSize: 11, isCompact: false },
+  { widthShare: 0.235, maxFontSize: 10, isCompact: true },
+  { widthShare: 0.355, maxFontSize: 10, isCompact: true },
 ];
 const CONNECTOR_WIDTH = 12;
 const BOX_GAP = 3;
 const BOX_INSET_X = 7;
 const BOX_INSET_Y = 2;
 const MAX_COMPACT_GRADE_LENGTH = 20;
+/** Replaces a circled letter in measured text. */
+const MARKER_PLACEHOLDER = '(A)';
 
 export const CHART_STYLES = markup`
 .chart { position: relative; flex: none }
@@ -36,7 +38,7 @@ export const CHART_STYLES = markup`
 .connector { border: 1px solid #a1a1aa; border-right: 0 }
 .connector::before { content: ''; position: absolute; top: 50%; right: 100%; width: ${CONNECTOR_WIDTH / 2 + 1}px; border-top: inherit }
 .marker { display: inline-block; min-width: 1.25em; outline: 1px solid; outline-offset: -1px; border-radius: 1em; text-align: center }
-.grade { color: var(--primary); font-weight: bold }`;
+.grade { color: var(--primary) }`;
 
 function describeAncestor(
   slot: AncestorSlot,
@@ -57,12 +59,12 @@ function describeAncestor(
   const otherBreed = bird.breedId !== subject.breedId && breedName(loft, bird.breedId, wording.language);
   const paragraphs: Paragraph[] = [
     {
-      text: SYMBOL_PLACEHOLDER + compact([ring, marker && `(${marker})`, inlineGrade]).join(' '),
+      text: SYMBOL_PLACEHOLDER + dotted(marker ? `${ring} ${MARKER_PLACEHOLDER}` : ring, inlineGrade),
       content: markup`${renderSymbol(sex, wording)}${ring}${marker && markup` <span class="marker">${marker}</span>`}${
-        inlineGrade && markup` <span class="grade">${inlineGrade}</span>`
+        inlineGrade && markup` · <span class="grade">${inlineGrade}</span>`
       }`,
-      className: 'strong',
-      fontSizeOffset: 1,
+      isBold: true,
+      fontSizeOffset: 2,
     },
     { text: compact([otherBreed, colourName(loft, bird.colourId, wording.language)]).join(', ') },
   ];
@@ -72,9 +74,9 @@ function describeAncestor(
     bird.hatchDate && wording.t('birds.hatchedOn', { date: wording.day(bird.hatchDate, 'short') });
   return compact([
     ...paragraphs,
-    result && { text: formatGradeWithAward(result, wording), className: 'grade', marginTop: 4 },
-    result && { text: result.showName, className: 'muted', fontSizeOffset: -2 },
-    { text: dotted(hatchDate, bird.origin), className: 'muted', fontSizeOffset: -2, marginTop: 4 },
+    result && { text: formatGradeWithAward(result, wording), className: 'grade', isBold: true, marginTop: 4 },
+    result && { text: result.showName, className: 'muted', fontSizeOffset: -1 },
+    { text: dotted(hatchDate, bird.origin), className: 'muted', fontSizeOffset: -1, marginTop: 4 },
   ]);
 }
 

@@ -81,12 +81,12 @@ export function renderShowResults(request: RequestOf<'shows'>, context: ReportCo
     .filter(({ items }) => items.length > 0);
   const results = groups.flatMap(({ items }) => items.map(({ result }) => result));
 
-  const { ring, sex, breedAndColour } = createBirdColumns(context);
+  const { rowNumber, ring, sex, breedAndColour } = createBirdColumns(context);
   const columns: Column<ResultRow>[] = [
-    ...[ring, sex, breedAndColour].map(adaptBirdColumn),
+    ...[rowNumber, ring, sex, breedAndColour].map(adaptBirdColumn),
     {
       label: t('shows.fields.className'),
-      width: 110,
+      width: 96,
       getCell: ({ result: { className, penNumber } }) => ({
         text: className,
         detail: penNumber && t('shows.pen', { number: penNumber }),
@@ -94,7 +94,7 @@ export function renderShowResults(request: RequestOf<'shows'>, context: ReportCo
     },
     {
       label: t('shows.fields.grade'),
-      width: 90,
+      width: 80,
       getCell: ({ result }) => ({ text: formatGrade({ ...result, award: '' }, wording), isBold: true }),
     },
     { label: t('shows.fields.award'), width: 110, getCell: ({ result }) => ({ text: result.award }) },

@@ -18,7 +18,7 @@ export function renderTopBirds(context: ReportContext): Promise<Report> {
     );
   });
   const birds = groups.flatMap(({ items }) => items);
-  const { ringWithMark, sex, colour, hatchDate, father, mother, bestGrade } = createBirdColumns(context);
+  const { ring, mark, sex, colour, hatchDate, parents, bestGrade } = createBirdColumns(context);
 
   return renderTableReport(
     {
@@ -29,7 +29,7 @@ export function renderTopBirds(context: ReportContext): Promise<Report> {
         { label: t('reports.figures.birds'), value: number(birds.length) },
         ...countBySex(birds, wording),
       ],
-      columns: [ringWithMark, sex, { ...colour, width: 104 }, hatchDate, father, mother, bestGrade],
+      columns: [ring, mark, sex, { ...colour, width: 190 }, hatchDate, parents, bestGrade],
       groups,
     },
     context,

@@ -88,6 +88,7 @@ export const reports: typeof en.reports = {
     sex: 'Geschl.',
     breedAndColour: 'Rasse, Farbenschlag',
     hatchDate: 'Geschlüpft',
+    parents: 'Vater, Mutter',
     bestGrade: 'Bestnote',
   },
   figures: {

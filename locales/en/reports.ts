@@ -81,6 +81,7 @@ export const reports = {
     sex: 'Sex',
     breedAndColour: 'Breed, colour',
     hatchDate: 'Hatched',
+    parents: 'Father, mother',
     bestGrade: 'Best grade',
   },
   figures: {

@@ -1,7 +1,7 @@
 import { rangeRight, sumBy } from 'es-toolkit';
 
 import { markup, type Markup } from './markup';
-import { formatFontStyle, getLineHeight, measureHeight, wrapText } from './text-metrics';
+import { formatFontStyle, getLineHeight, measureHeight, wrapText, type Font } from './text-metrics';
 import type { Size } from '../paper';
 
 export interface Paragraph {
@@ -9,6 +9,7 @@ export interface Paragraph {
   /** Rendered in place of `text`, which then only determines the height. It is never truncated. */
   content?: Markup;
   className?: string;
+  isBold?: boolean;
   /** Added to the base font size, in pixels. */
   fontSizeOffset?: number;
   marginTop?: number;
@@ -19,12 +20,14 @@ const MIN_FONT_SIZE = 8;
 /** An ellipsis is at most as wide as this many narrow characters. */
 const ELLIPSIS_LENGTH = 5;
 
-const getFontSize = ({ fontSizeOffset = 0 }: Paragraph, baseFontSize: number) =>
-  Math.max(MIN_FONT_SIZE, baseFontSize + fontSizeOffset);
+const getFont = ({ fontSizeOffset = 0, isBold }: Paragraph, baseFontSize: number): Font => ({
+  size: Math.max(MIN_FONT_SIZE, baseFontSize + fontSizeOffset),
+  isBold,
+});
 
-function truncateText(text: string, { width, height }: Size, fontSize: number): string {
-  const lines = wrapText(text, width, fontSize);
-  const maxLineCount = Math.floor(height / getLineHeight(fontSize));
+function truncateText(text: string, { width, height }: Size, font: Font): string {
+  const lines = wrapText(text, width, font);
+  const maxLineCount = Math.floor(height / getLineHeight(font));
   if (lines.length <= maxLineCount) return text;
   if (maxLineCount <= 0) return '';
   const characters = [...lines.slice(0, maxLineCount).join('').trimEnd()];
@@ -37,8 +40,7 @@ function truncateText(text: string, { width, height }: Size, fontSize: number): 
  */
 export function fitParagraphs(paragraphs: readonly Paragraph[], size: Size, maxFontSize: number): Markup[] {
   const measureParagraph = (paragraph: Paragraph, baseFontSize: number) =>
-    (paragraph.marginTop ?? 0) +
-    measureHeight(paragraph.text, size.width, getFontSize(paragraph, baseFontSize));
+    (paragraph.marginTop ?? 0) + measureHeight(paragraph.text, size.width, getFont(paragraph, baseFontSize));
   const fittingFontSize =
     rangeRight(MIN_FONT_SIZE, maxFontSize + 1).find(
       (candidate) => sumBy(paragraphs, (paragraph) => measureParagraph(paragraph, candidate)) <= size.height,
@@ -47,12 +49,12 @@ export function fitParagraphs(paragraphs: readonly Paragraph[], size: Size, maxF
   let remainingHeight = size.height;
   return paragraphs.flatMap((paragraph) => {
     const { className, marginTop = 0 } = paragraph;
-    const fontSize = getFontSize(paragraph, fittingFontSize);
+    const font = getFont(paragraph, fittingFontSize);
     const content =
       paragraph.content ??
-      truncateText(paragraph.text, { width: size.width, height: remainingHeight - marginTop }, fontSize);
+      truncateText(paragraph.text, { width: size.width, height: remainingHeight - marginTop }, font);
     remainingHeight -= measureParagraph(paragraph, fittingFontSize);
-    const style = `${formatFontStyle(fontSize)};margin-top:${marginTop}px`;
+    const style = `${formatFontStyle(font)};margin-top:${marginTop}px`;
     return content ? [markup`<p class="${className}" style="${style}">${content}</p>`] : [];
   });
 }

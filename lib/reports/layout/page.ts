@@ -9,7 +9,7 @@ import { fileName } from '@/lib/transfer/files';
 import { markup, type Markup } from './markup';
 import { BASE_STYLES } from './styles';
 import { getSymbolLabel, renderSymbol, type SymbolName } from './symbols';
-import { formatFontStyle, measureHeight } from './text-metrics';
+import { formatFontStyle, measureHeight, type Font } from './text-metrics';
 import { getPageSize, type Orientation, type Paper, type Size } from '../paper';
 import type { PrintDocument } from '../printer';
 
@@ -60,7 +60,7 @@ const MARGINS = {
 
 interface HeaderLine {
   text: string;
-  fontSize: number;
+  font: Font;
 }
 
 function layOutHeader({ title, subtitle }: PageOptions, { breeder, wording }: PageContext, width: number) {
@@ -71,24 +71,24 @@ function layOutHeader({ title, subtitle }: PageOptions, { breeder, wording }: Pa
     dotted(breeder.phone, breeder.email),
     dotted(breeder.club, registration),
   ]);
-  const titleLine = { text: title, fontSize: 24 };
-  const subtitleLine = { text: subtitle ?? '', fontSize: 13 };
-  const nameLine = { text: breeder.name, fontSize: 14 };
-  const contactLine = { text: contactLines.join('\n'), fontSize: 11 };
+  const titleLine = { text: title, font: { size: 24, isBold: true } };
+  const subtitleLine = { text: subtitle ?? '', font: { size: 13 } };
+  const nameLine = { text: breeder.name, font: { size: 14, isBold: true } };
+  const contactLine = { text: contactLines.join('\n'), font: { size: 11 } };
 
   const columnWidth = Math.floor(width / 2) - 8;
   const measureColumn = (...lines: HeaderLine[]) =>
-    sumBy(lines, ({ text, fontSize }) => measureHeight(text, columnWidth, fontSize));
-  const renderLine = ({ text, fontSize }: HeaderLine, className: string) =>
-    markup`<p class="${className}" style="${formatFontStyle(fontSize)}">${text}</p>`;
+    sumBy(lines, ({ text, font }) => measureHeight(text, columnWidth, font));
+  const renderLine = ({ text, font }: HeaderLine, className?: string) =>
+    markup`<p class="${className}" style="${formatFontStyle(font)}">${text}</p>`;
 
   return {
     height:
       Math.max(measureColumn(titleLine, subtitleLine), measureColumn(nameLine, contactLine)) +
       HEADER_RULE_HEIGHT,
     content: markup`<header>
-<div style="width:${columnWidth}px"><h1 style="${formatFontStyle(titleLine.fontSize)}">${title}</h1>${renderLine(subtitleLine, 'muted')}</div>
-<address style="width:${columnWidth}px">${renderLine(nameLine, 'strong')}${renderLine(contactLine, 'muted')}</address>
+<div style="width:${columnWidth}px"><h1 style="${formatFontStyle(titleLine.font)}">${title}</h1>${renderLine(subtitleLine, 'muted')}</div>
+<address style="width:${columnWidth}px">${renderLine(nameLine)}${renderLine(contactLine, 'muted')}</address>
 </header>`,
   };
 }

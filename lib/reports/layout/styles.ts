@@ -10,14 +10,14 @@ html {
   -webkit-text-size-adjust: none; text-size-adjust: none;
   -webkit-print-color-adjust: exact; print-color-adjust: exact; color-scheme: only light;
 }
-body { font-family: Helvetica, Arial, Roboto, sans-serif; ${formatFontStyle(12)}; color: var(--ink); overflow-wrap: anywhere }
+body { font-family: Helvetica, Arial, Roboto, sans-serif; ${formatFontStyle({ size: 12 })}; color: var(--ink); overflow-wrap: anywhere }
 p { white-space: pre-line }
 .page { display: flex; flex-direction: column }
 .page + .page { break-before: page }
 header { display: flex; justify-content: space-between; align-items: flex-end; padding-bottom: 8px; border-bottom: 2px solid var(--primary); margin-bottom: 12px }
 h1 { color: var(--primary) }
 address { font-style: normal; text-align: right }
-footer { display: flex; gap: 14px; margin-top: auto; ${formatFontStyle(10)}; color: var(--muted); white-space: nowrap }
+footer { display: flex; gap: 14px; margin-top: auto; ${formatFontStyle({ size: 10 })}; color: var(--muted); white-space: nowrap }
 footer .origin { margin-right: auto }
 .strong { font-weight: bold }
 .muted { color: var(--muted); font-weight: normal }

@@ -27,9 +27,9 @@ export interface ColumnLayout {
   align?: 'right' | 'center';
 }
 
-const FONT_SIZE = 12;
-const DETAIL_FONT_SIZE = 11;
-const HEADING_FONT_SIZE = 13;
+const CELL_FONT = { size: 12 };
+const DETAIL_FONT = { size: 11 };
+const HEADING_FONT = { size: 13, isBold: true };
 const PADDING_X = 5;
 const PADDING_Y = 4;
 const BORDER_WIDTH = 1;
@@ -39,24 +39,27 @@ const MAX_NOTE_LINES = 12;
 
 export const TABLE_STYLES = markup`
 table { width: 100%; table-layout: fixed; border-spacing: 0; border-bottom: ${BORDER_WIDTH}px solid var(--ink) }
-th, td { padding: ${PADDING_Y}px ${PADDING_X}px; border-top: ${BORDER_WIDTH}px solid var(--rule); ${formatFontStyle(FONT_SIZE)}; text-align: left; vertical-align: top; white-space: pre-line }
+th, td { padding: ${PADDING_Y}px ${PADDING_X}px; border-top: ${BORDER_WIDTH}px solid var(--rule); ${formatFontStyle(CELL_FONT)}; text-align: left; vertical-align: top; white-space: pre-line }
 thead th { border-top: 0; border-bottom: ${BORDER_WIDTH}px solid var(--ink); color: var(--muted); font-weight: normal; vertical-align: bottom }
 tbody tr:first-child > * { border-top-color: transparent }
 .right { text-align: right }
 .center { text-align: center }
 .center .symbol { margin: 0 }
-small { display: block; ${formatFontStyle(DETAIL_FONT_SIZE)} }
-.heading th { background: var(--tint); ${formatFontStyle(HEADING_FONT_SIZE)} }
+small { display: block; ${formatFontStyle(DETAIL_FONT)} }
+.heading th { background: var(--tint); ${formatFontStyle(HEADING_FONT)} }
 .subheading th { color: var(--primary) }
-.note td { padding-top: 0; border-top: 0; font-style: italic; ${formatFontStyle(DETAIL_FONT_SIZE)} }`;
+.note td { padding-top: 0; border-top: 0; font-style: italic; ${formatFontStyle(DETAIL_FONT)} }`;
 
 function layOutCell(cell: Cell, column: ColumnLayout, tagName: 'td' | 'th', wording: Wording): Block {
   const { text = '', detail, symbol, isBold } = cell;
   const width = column.width - 2 * PADDING_X;
-  const textHeight = measureHeight(symbol ? SYMBOL_PLACEHOLDER + text : text, width, FONT_SIZE);
+  const textHeight = measureHeight(symbol ? SYMBOL_PLACEHOLDER + text : text, width, {
+    ...CELL_FONT,
+    isBold,
+  });
   const className = `${column.align ?? ''} ${isBold ? 'strong' : ''}`.trim();
   return {
-    height: textHeight + measureHeight(detail, width, DETAIL_FONT_SIZE) + CELL_FRAME_HEIGHT,
+    height: textHeight + measureHeight(detail, width, DETAIL_FONT) + CELL_FRAME_HEIGHT,
     content: markup`<${tagName} class="${className}">${symbol && renderSymbol(symbol, wording)}${text}${
       detail && markup`<small class="muted">${detail}</small>`
     }</${tagName}>`,
@@ -80,9 +83,9 @@ export function layOutCells<Column extends ColumnLayout>(
 export function appendNote(row: Block, note: string | undefined, columns: readonly ColumnLayout[]): Block[] {
   if (!note?.trim()) return [row];
   const columnWidths = columns.slice(1).map(({ width }) => width);
-  const noteLines = wrapText(note.trim(), sum(columnWidths) - 2 * PADDING_X, DETAIL_FONT_SIZE);
+  const noteLines = wrapText(note.trim(), sum(columnWidths) - 2 * PADDING_X, DETAIL_FONT);
   return chunk(noteLines, MAX_NOTE_LINES).map((lines, index) => {
-    const height = lines.length * getLineHeight(DETAIL_FONT_SIZE) + PADDING_Y;
+    const height = lines.length * getLineHeight(DETAIL_FONT) + PADDING_Y;
     const content = markup`<tr class="note"><td></td><td class="muted" colspan="${columnWidths.length}">${lines}</td></tr>\n`;
     return index === 0
       ? { height: row.height + height, content: markup`${row.content}${content}` }
@@ -98,7 +101,7 @@ export function layOutHeading(
 ): HeadingBlock {
   const width = sum(columns.map((column) => column.width)) - 2 * PADDING_X;
   const createBlock = (suffix = ''): Block => ({
-    height: measureHeight(title + suffix, width, HEADING_FONT_SIZE) + CELL_FRAME_HEIGHT,
+    height: measureHeight(title + suffix, width, HEADING_FONT) + CELL_FRAME_HEIGHT,
     content: markup`<tr class="${className}"><th colspan="${columns.length}">${title}<span class="muted">${suffix}</span></th></tr>\n`,
   });
   return {

@@ -6,6 +6,7 @@ import { BLOCK_STYLES, layOutClosing, layOutFigures, type Figure } from './block
 import { markup } from './markup';
 import { createPageLayout, type PageContext, type PagedDocument, type PageOptions } from './page';
 import { paginateRows, type RowBlock } from './paginate';
+import type { SymbolName } from './symbols';
 import {
   appendNote,
   layOutCells,
@@ -19,6 +20,7 @@ import {
 /** `width` is relative: the columns are scaled to fill the page. */
 export interface Column<Item> extends ColumnLayout {
   label: string;
+  labelSymbol?: SymbolName;
   /** `index` counts across all groups. */
   getCell(item: Item, index: number): Cell;
 }
@@ -76,7 +78,12 @@ export async function renderTable<Item>(table: Table<Item>, context: TableContex
 
   const figures = layOutFigures(table.figures);
   const closing = layOutClosing(table.closingParagraphs ?? [], table.signatureLabels ?? [], width);
-  const head = layOutCells(columns, ({ label }) => ({ text: label }), 'th', wording);
+  const head = layOutCells(
+    columns,
+    ({ label, labelSymbol }) => ({ text: label, symbol: labelSymbol }),
+    'th',
+    wording,
+  );
   const columnGroup = markup`<colgroup>${columns.map((column) => markup`<col style="width:${column.width}px">`)}</colgroup>`;
   const pages = paginateRows(rows, height - head.height - HEIGHT_TOLERANCE, {
     first: figures.height,
