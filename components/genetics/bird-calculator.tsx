@@ -10,7 +10,7 @@ import { colourName } from '@/lib/catalogue';
 import { hasPredictableGenes, inferGenes } from '@/lib/genetics/bird-genes';
 import { listHiddenGenes } from '@/lib/genetics/findings';
 import { KNOWN_SEXES, type KnownSex } from '@/lib/genetics/genotype';
-import { formatConfidence, formatHiddenGene } from '@/lib/genetics/labels';
+import { formatAllele, formatConfidence } from '@/lib/genetics/labels';
 import type { Bird } from '@/lib/records';
 
 import { ParentCard, ParentColumns } from './parent-card';
@@ -28,7 +28,7 @@ function BirdParent({ sex, bird, onChange }: BirdParentProps) {
   const { t, language } = wording;
   const loft = useLoft();
   const hiddenGenes = (bird ? listHiddenGenes(inferGenes(loft, bird)) : []).map((gene) => {
-    const text = formatHiddenGene(gene, wording);
+    const text = formatAllele(gene, wording);
     return gene.level === 'sure' ? text : `${text} (${formatConfidence(gene, wording)})`;
   });
 
@@ -45,7 +45,10 @@ function BirdParent({ sex, bird, onChange }: BirdParentProps) {
       sex={sex}
       swatch={<ColourSwatch colourId={bird?.colourId} size={52} />}
       title={bird?.ringNumber ?? t(`genetics.chooseBird.${sex}`)}
-      detail={dotted(colourName(loft, bird?.colourId, language), ...hiddenGenes)}
+      detail={dotted(
+        colourName(loft, bird?.colourId, language),
+        hiddenGenes.length > 0 && t('genetics.carriesList', { genes: hiddenGenes.join(', ') }),
+      )}
       onPress={chooseBird}
     />
   );

@@ -87,21 +87,24 @@ function ColourParent({ sex, parent: { colourId, genotype }, onChange }: ParentP
 
 function GeneParent({ sex, parent: { genotype = getWildType(sex), isPhaseKnown }, onChange }: ParentProps) {
   const phenotype = expressGenotype(genotype);
-  const renderSheet = () => (
-    <ParentGenesSheet
-      sex={sex}
-      initialGenotype={genotype}
-      isPhaseInitiallyKnown={isPhaseKnown ?? !hasPhase(genotype)}
-      onChange={onChange}
-    />
-  );
+  async function editGenes() {
+    const edited = await openSheet<ParentInput>((close) => (
+      <ParentGenesSheet
+        sex={sex}
+        initialGenotype={genotype}
+        isPhaseInitiallyKnown={isPhaseKnown ?? !hasPhase(genotype)}
+        onDone={close}
+      />
+    ));
+    if (edited) onChange(edited);
+  }
   return (
     <ParentCard
       sex={sex}
       swatch={<PhenotypeSwatch phenotype={phenotype} size={SWATCH_SIZE} />}
       title={formatColour(phenotype, useWording())}
       detail={formatGenotype(genotype)}
-      onPress={() => openSheet(renderSheet)}
+      onPress={editGenes}
     />
   );
 }

@@ -6,7 +6,6 @@ import { cx } from '@/components/ui/cx';
 import { Field, inputBox } from '@/components/ui/field';
 import { SwitchRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
-import { useDismiss } from '@/components/ui/sheet-stack';
 import { useWording } from '@/hooks/use-wording';
 import { hasPhase, type Genotype, type KnownSex } from '@/lib/genetics/genotype';
 import { formatGenotype, parseGenotype } from '@/lib/genetics/notation';
@@ -22,7 +21,7 @@ interface ParentGenesSheetProps {
   sex: KnownSex;
   initialGenotype: Genotype;
   isPhaseInitiallyKnown: boolean;
-  onChange(parent: ParentInput): void;
+  onDone(parent: ParentInput): void;
 }
 
 /** Sets each gene of a parent in the calculator, with pickers or by its notation. */
@@ -30,20 +29,17 @@ export function ParentGenesSheet({
   sex,
   initialGenotype,
   isPhaseInitiallyKnown,
-  onChange,
+  onDone,
 }: ParentGenesSheetProps) {
   const { t, say } = useWording();
-  const dismiss = useDismiss();
+
   const [parent, setParent] = useState({ genotype: initialGenotype, isPhaseKnown: isPhaseInitiallyKnown });
   const [notation, setNotation] = useState<{ text: string; error?: Message }>({
     text: formatGenotype(initialGenotype),
   });
   const { genotype, isPhaseKnown } = parent;
 
-  function changeParent(changes: Partial<typeof parent>) {
-    setParent({ ...parent, ...changes });
-    onChange({ ...parent, ...changes });
-  }
+  const changeParent = (changes: Partial<typeof parent>) => setParent({ ...parent, ...changes });
   function changeGenotype(next: Genotype) {
     changeParent({ genotype: next });
     setNotation({ text: formatGenotype(next) });
@@ -61,8 +57,8 @@ export function ParentGenesSheet({
   return (
     <Sheet
       title={t(`genetics.editor.parentTitle.${sex}`)}
-      hasChanges={isInvalid}
-      footer={<Button label={t('common.done')} disabled={isInvalid} onPress={dismiss} />}
+      hasChanges={isInvalid || genotype !== initialGenotype || isPhaseKnown !== isPhaseInitiallyKnown}
+      footer={<Button label={t('common.done')} disabled={isInvalid} onPress={() => onDone(parent)} />}
     >
       <ColourPreview phenotype={expressGenotype(genotype)} />
       <Field

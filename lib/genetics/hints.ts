@@ -54,14 +54,16 @@ function findInheritanceHint(loft: Loft, bird: Bird): ColourHint | undefined {
   if (!phenotype) return undefined;
 
   const canInherit = createInheritanceTest(loft, bird);
-  const fittingSexes = KNOWN_SEXES.filter((sex) => {
-    const child = getColourEvidence(sex);
-    return isPossibleChild({ ...recorded, child }) && canInherit(child);
-  });
+  const possibleSexes = KNOWN_SEXES.filter((sex) =>
+    isPossibleChild({ ...recorded, child: getColourEvidence(sex) }),
+  );
+  const fittingSexes = possibleSexes.filter((sex) => canInherit(getColourEvidence(sex)));
   const [sex] = fittingSexes;
   if (fittingSexes.length > 1 || sex === bird.sex) return undefined;
-  if (sex && !childrenOf(loft, bird.id).length) return { kind: 'sex', sex };
-  if (isPossibleChild(recorded)) return { kind: 'impossibleWithRelatives' };
+  const isSexProven = bird.sex !== 'unknown' && childrenOf(loft, bird.id).length > 0;
+  if (sex && !isSexProven) return { kind: 'sex', sex };
+  if (possibleSexes.some((possible) => bird.sex === possible || bird.sex === 'unknown'))
+    return { kind: 'impossibleWithRelatives' };
   const isUnexplainedAshRed = phenotype.b === 'BA' && !listPossibleMatings(recorded, LOCUS_BY_ID.b).length;
   return { kind: isUnexplainedAshRed ? 'impossibleAshRed' : 'impossible' };
 }

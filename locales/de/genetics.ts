@@ -15,6 +15,7 @@ export const genetics: typeof en.genetics = {
     title: 'Was wird fallen?',
     text: 'Wählen Sie Vater und Mutter, um die Farben der Nachzucht zu sehen.',
   },
+  carriesList: 'trägt {{genes}}',
   nothingHidden: 'nichts verdeckt',
   carriers: {
     button: 'Verdeckte Gene',
@@ -38,7 +39,7 @@ export const genetics: typeof en.genetics = {
       some: '{{percent}} tragen verdeckt',
     },
     shown: { all: 'alle mit', half: 'die Hälfte mit', some: '{{percent}} mit' },
-    flecks: 'mit Blau oder Braun im Erbgut oft mit Spritzern',
+    flecks: 'Spritzer möglich',
   },
   results: {
     sexing: {

@@ -13,6 +13,7 @@ export const genetics = {
     title: 'What will hatch?',
     text: 'Choose a sire and a dam to see the colours of their young.',
   },
+  carriesList: 'carries {{genes}}',
   nothingHidden: 'nothing hidden',
   carriers: {
     button: 'Hidden genes',
@@ -28,7 +29,7 @@ export const genetics = {
     recessive: { all: 'all carry', half: 'half carry', some: '{{percent}} carry' },
     masked: { all: 'all carry', half: 'half carry', some: '{{percent}} carry' },
     shown: { all: 'all with', half: 'half with', some: '{{percent}} with' },
-    flecks: 'often flecked if carrying blue or brown',
+    flecks: 'may be flecked',
   },
   results: {
     sexing: {

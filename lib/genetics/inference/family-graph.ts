@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, sumBy } from 'es-toolkit';
 
 import type { Loft } from '@/lib/loft/loft';
 import { childrenOf } from '@/lib/loft/relations';
@@ -33,7 +33,8 @@ export interface FamilyGraph {
   subject: Member;
   /** Nearest to `subject` first. */
   families: Family[];
-  members: Member[];
+  /** Two members are related along more than one path. */
+  hasLoops: boolean;
   /** The loci at which any member has a mutant allele. */
   mutantLoci: Set<Locus>;
 }
@@ -71,13 +72,12 @@ export function buildFamilyGraph(loft: Loft, bird: Bird, familyLimit: number): F
     if (!father && !mother) return;
     // Children with a missing parent need not share that parent, so each has a family of its own.
     const siblings =
-      father && mother
-        ? childrenOf(loft, mother.id).filter(({ fatherId }) => fatherId === father.id)
-        : [child];
+      father && mother ? childrenOf(loft, mother.id).filter(({ fatherId }) => fatherId === father.id) : [];
     const sire = getMember(father, 'cock', fallback);
     const dam = getMember(mother, 'hen', fallback);
     const family: Family = { sire, dam, children: [] };
-    for (const sibling of siblings) {
+    // `child` may be an unsaved draft, which the loft does not list among the siblings.
+    for (const sibling of [child, ...siblings.filter(({ id }) => id !== child.id)]) {
       visitedChildIds.add(sibling.id);
       const member = getMember(sibling, sibling.sex, fallback);
       const isOwnParent = member === sire || member === dam;
@@ -120,5 +120,6 @@ export function buildFamilyGraph(loft: Loft, bird: Bird, familyLimit: number): F
   }
   const distinctEvidence = new Set([...members.values()].map(({ evidence }) => evidence));
   const mutantLoci = new Set([...distinctEvidence].flatMap((evidence) => evidence.mutantLoci));
-  return { subject, families, members: [...members.values()], mutantLoci };
+  const linkCount = sumBy([...members.values()], (member) => Math.max(0, member.families.length - 1));
+  return { subject, families, hasLoops: linkCount >= families.length, mutantLoci };
 }

@@ -11,6 +11,9 @@ import {
   type Weights,
 } from './states';
 
+/** Where the young show that a bird is not pure, the wild type is a far likelier cause than a new mutant. */
+const UNEXPECTED_WILD_TYPE_WEIGHT = 1e-4;
+
 /** A family at one locus, with the children that have no other family already multiplied in. */
 interface Factor {
   family: Family;
@@ -25,7 +28,10 @@ export function getLocalWeights(member: Member, locus: Locus, hasParents: boolea
   const weights = member.evidence.getWeights(locus);
   if (hasParents) return weights;
   const assumed = member.assumed[locus.id] ?? [WILD_TYPE];
-  const weighAllele = (allele: string) => (assumed.includes(allele) ? 1 : UNEXPECTED_WEIGHT);
+  function weighAllele(allele: string) {
+    if (assumed.includes(allele)) return 1;
+    return allele === WILD_TYPE ? UNEXPECTED_WILD_TYPE_WEIGHT : UNEXPECTED_WEIGHT;
+  }
   return getStateSpace(locus).states.map(
     ([first = WILD_TYPE, second = first], state) =>
       (weights[state] ?? 0) * weighAllele(first) * (second === first ? 1 : weighAllele(second)),
@@ -58,7 +64,7 @@ function createFactor(family: Family, subject: Member, locus: Locus): Factor {
  * The weights of the subject's states at `locus`, by belief propagation between families. They are exact in a
  * pedigree without loops and approximate with inbreeding. In both, only an impossible state gets zero.
  */
-export function propagate({ subject, families }: FamilyGraph, locus: Locus): Weights {
+export function propagate({ subject, families, hasLoops }: FamilyGraph, locus: Locus): Weights {
   const { states } = getStateSpace(locus);
   const uniform = states.map(() => 1);
   const factors = new Map(families.map((family) => [family, createFactor(family, subject, locus)]));
@@ -97,7 +103,7 @@ export function propagate({ subject, families }: FamilyGraph, locus: Locus): Wei
 
   const outward = [...factors.values()];
   const inward = [...outward].reverse();
-  // The first inward sweep suffices without loops. The others carry evidence round to the far side of a loop.
-  for (const sweep of [inward, outward, inward]) sweep.forEach(sendMessages);
+  // One inward sweep is exact on a tree. Further sweeps carry evidence along both paths of a loop.
+  for (const sweep of hasLoops ? [inward, outward, inward] : [inward]) sweep.forEach(sendMessages);
   return getBelief(subject);
 }

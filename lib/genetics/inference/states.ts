@@ -7,7 +7,7 @@ import type { Locus } from '../loci';
 export type Weights = readonly number[];
 
 /** The weight of a state that is possible, but for which the records give no reason. */
-export const UNEXPECTED_WEIGHT = 1e-6;
+export const UNEXPECTED_WEIGHT = 1e-8;
 const MIN_WEIGHT = 1e-250;
 
 export interface Mating {
@@ -51,8 +51,10 @@ export const getStateSpace = memoize((locus: Locus): StateSpace => {
 });
 
 /** Never underflows to zero, which would turn an unlikely state into an impossible one. */
-export const multiply = (a: number, b: number): number =>
-  a === 0 || b === 0 ? 0 : Math.max(a * b, MIN_WEIGHT);
+export function multiply(a: number, b: number): number {
+  const product = a * b;
+  return product < MIN_WEIGHT && a > 0 && b > 0 ? MIN_WEIGHT : product;
+}
 
 /** The element-wise product, scaled to a maximum of 1. */
 export function multiplyWeights(a: Weights, b: Weights): Weights {
