@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { Pressable } from 'react-native';
 
 import { cx } from '@/components/ui/cx';
@@ -11,8 +12,8 @@ import type { Bird } from '@/lib/records';
 import { findBestResult, formatGrade } from '@/lib/shows/grades';
 import type { Wording } from '@/lib/text/wording';
 
-/** Wide enough for a short ring; `rem` follows the browser's text size. */
-export const COLUMN_MIN_WIDTH_CLASS = 'min-w-[6.75rem]';
+/** Fits the longest word of a built-in colour name; `rem` follows the browser's text size. */
+export const COLUMN_MIN_WIDTH_CLASS = 'min-w-[7.5rem]';
 
 /** What all boxes of a tree share. They take it as props, so that 30 boxes need no 30 subscriptions. */
 export interface TreeContext {
@@ -26,25 +27,38 @@ export interface TreeContext {
 interface AncestorBoxProps {
   slot: AncestorSlot;
   child: Bird;
+  /** Omits colour and grade. The last generation's boxes determine the height of the tree. */
+  isCompact: boolean;
   context: TreeContext;
 }
 
-/** Opens the ancestor, or the form of `child` if the ancestor is unknown. */
-export function AncestorBox({ slot: { id, bird, sex, marker }, child, context }: AncestorBoxProps) {
-  const { loft, wording, columnWidth, onOpenBird, onEditParents } = context;
-  const { t, language } = wording;
-  const bestResult = findBestResult(loft, bird?.id);
-  const detail = dotted(
-    bird && !ringShowsYear(bird) && String(bird.ringYear),
-    colourName(loft, bird?.colourId, language),
+function listDetails(bird: Bird, isCompact: boolean, { loft, wording }: TreeContext): string[] {
+  const year = !ringShowsYear(bird) && String(bird.ringYear);
+  if (isCompact) return compact([year]);
+  const bestResult = findBestResult(loft, bird.id);
+  return compact([
+    year,
+    colourName(loft, bird.colourId, wording.language),
     bestResult && formatGrade(bestResult, wording),
-  );
+  ]);
+}
+
+/** Opens the ancestor, or the form of `child` if the ancestor is unknown. */
+export function AncestorBox({
+  slot: { id, bird, sex, marker },
+  child,
+  isCompact,
+  context,
+}: AncestorBoxProps) {
+  const { loft, wording, columnWidth, onOpenBird, onEditParents } = context;
+  const { t } = wording;
+  const details = bird ? listDetails(bird, isCompact, context) : [];
   const accessibilityLabel = dotted(
     t(`pedigree.parentOf.${sex}`, {
       child: child.ringNumber,
       parent: linkedRing(loft, id, wording, ringWithYear),
     }),
-    detail,
+    ...details,
     marker && t('pedigree.repeated', { marker }),
   );
   return (
@@ -64,7 +78,7 @@ export function AncestorBox({ slot: { id, bird, sex, marker }, child, context }:
       <Text tabular className={cx('text-sm', bird ? 'font-bold' : 'text-muted-foreground')}>
         {linkedRing(loft, id, wording)}
       </Text>
-      {detail ? <Text className="text-xs text-muted-foreground">{detail}</Text> : null}
+      {details.length > 0 && <Text className="text-xs text-muted-foreground">{details.join('\n')}</Text>}
       {marker ? (
         <Text className="font-bold text-xs text-primary">{t('pedigree.repeated', { marker })}</Text>
       ) : null}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { StatTile } from '@/components/ui/stat-tile';
 import { useWording } from '@/hooks/use-wording';
 import { formatCompleteness, formatInbreeding } from '@/lib/pedigree/labels';
@@ -12,5 +14,10 @@ export function InbreedingTile({ bird }: { bird: Parents }) {
   const { value, note } = result
     ? { value: formatInbreeding(result, wording), note: formatCompleteness(result, wording) }
     : { value: failure ? '–' : '…', note: t(failure ? 'pedigree.failed' : 'pedigree.calculating') };
-  return <StatTile testID="inbreeding" label={t('pedigree.inbreeding')} value={value} note={note} />;
+  // The fixed basis makes the note wrap, so that three tiles still share a line.
+  return (
+    <View className="max-w-full grow basis-[6.75rem]">
+      <StatTile testID="inbreeding" label={t('pedigree.inbreeding')} value={value} note={note} />
+    </View>
+  );
 }

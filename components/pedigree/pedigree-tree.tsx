@@ -14,7 +14,7 @@ import { AncestorBox, COLUMN_MIN_WIDTH_CLASS, type TreeContext } from './ancesto
 import { PedigreeNotes } from './pedigree-notes';
 
 const COLUMN_NAMES = ['parents', 'grandparents', 'third', 'fourth'] as const;
-const COLUMN_MIN_WIDTH = 108;
+const COLUMN_MIN_WIDTH = 120;
 const COLUMN_GAP = 4;
 const PAGE_MAX_WIDTH = 720;
 const PAGE_PADDING = 16;
@@ -36,7 +36,12 @@ function ParentBranches({ tree, child, generation, childIndex, context }: Parent
     <View className="gap-1">
       {slots.slice(2 * childIndex, 2 * childIndex + 2).map((slot, offset) => (
         <View key={slot.sex} className="grow flex-row gap-1">
-          <AncestorBox slot={slot} child={child} context={context} />
+          <AncestorBox
+            slot={slot}
+            child={child}
+            isCompact={slots === tree.generations.at(-1)}
+            context={context}
+          />
           {slot.bird && (
             <ParentBranches
               tree={tree}

@@ -32,6 +32,7 @@ export function MateCard(props: PairingCardProps) {
         <Button
           variant="soft"
           icon={Check}
+          className="ml-auto"
           label={t('mates.paired')}
           onPress={() => go('Pair', { id: activePair.id })}
         />
@@ -59,7 +60,7 @@ export function MateCard(props: PairingCardProps) {
         spoken={t('mates.pairNamed', { cock: cock.ringNumber, hen: hen.ringNumber })}
         disabled={[cock, hen].some(youngTest(loft, today))}
         onPress={createPair}
-        className="px-4"
+        className="ml-auto px-4"
       />
     </PairingCard>
   );

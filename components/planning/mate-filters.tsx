@@ -16,32 +16,36 @@ export function MateFilters({ query, hasBird, onChange, onChooseColour }: MateFi
   const { t, language } = useWording();
   const loft = useLoft();
   return (
-    <ChipRow>
-      {hasBird &&
-        (['inbreeding', 'grade'] as const).map((order) => (
+    <>
+      <ChipRow>
+        {hasBird &&
+          (['inbreeding', 'grade'] as const).map((order) => (
+            <Chip
+              key={order}
+              role="checkbox"
+              label={t(`mates.order.${order}`)}
+              on={query.order === order}
+              onPress={() => onChange({ ...query, order, colourId: undefined })}
+            />
+          ))}
+        <Chip
+          role="button"
+          label={colourName(loft, query.colourId, language) ?? t('mates.order.colour')}
+          on={query.order === 'colour'}
+          onPress={onChooseColour}
+        />
+      </ChipRow>
+      <ChipRow>
+        {(['sameBreedOnly', 'unpairedOnly'] as const).map((filter) => (
           <Chip
-            key={order}
+            key={filter}
             role="checkbox"
-            label={t(`mates.order.${order}`)}
-            on={query.order === order}
-            onPress={() => onChange({ ...query, order, colourId: undefined })}
+            label={t(`mates.${filter}`)}
+            on={query[filter]}
+            onPress={() => onChange({ ...query, [filter]: !query[filter] })}
           />
         ))}
-      <Chip
-        role="button"
-        label={colourName(loft, query.colourId, language) ?? t('mates.order.colour')}
-        on={query.order === 'colour'}
-        onPress={onChooseColour}
-      />
-      {(['sameBreedOnly', 'unpairedOnly'] as const).map((filter) => (
-        <Chip
-          key={filter}
-          role="checkbox"
-          label={t(`mates.${filter}`)}
-          on={query[filter]}
-          onPress={() => onChange({ ...query, [filter]: !query[filter] })}
-        />
-      ))}
-    </ChipRow>
+      </ChipRow>
+    </>
   );
 }

@@ -13,7 +13,7 @@ import { useGo } from '@/hooks/use-go';
 import { useLoftValue } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { dotted } from '@/lib/birds/labels';
-import { ringWithYear } from '@/lib/birds/ring';
+import { ringShowsYear, ringWithYear, shortRing } from '@/lib/birds/ring';
 import { breedName, colourName } from '@/lib/catalogue';
 import { formatCompleteness, formatFraction, formatInbreeding } from '@/lib/pedigree/labels';
 import type { RankedPairing } from '@/lib/planning/mates';
@@ -26,11 +26,11 @@ import { RelationshipBadge } from './relationship-badge';
 
 interface BreederRowProps {
   bird: Bird;
-  showSex: boolean;
+  isInCouple: boolean;
   showBreed: boolean;
 }
 
-function BreederRow({ bird, showSex, showBreed }: BreederRowProps) {
+function BreederRow({ bird, isInCouple, showBreed }: BreederRowProps) {
   const wording = useWording();
   const go = useGo();
   const detail = useLoftValue((loft) => {
@@ -50,10 +50,10 @@ function BreederRow({ bird, showSex, showBreed }: BreederRowProps) {
       <ColourSwatch colourId={bird.colourId} size={36} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          {showSex && <SexSymbol sex={bird.sex} size={16} />}
+          {isInCouple && <SexSymbol sex={bird.sex} size={16} />}
           {bird.marked && <Icon icon={Star} tone="mark" size={14} filled />}
           <Text variant="strong" tabular className={cx('shrink', bird.marked && 'text-mark')}>
-            {ringWithYear(bird)}
+            {isInCouple && ringShowsYear(bird) ? shortRing(bird) : ringWithYear(bird)}
           </Text>
         </View>
         {detail ? <Text variant="muted">{detail}</Text> : null}
@@ -104,7 +104,7 @@ export function PairingCard({
             <BreederRow
               key={bird.sex}
               bird={bird}
-              showSex={subject === 'pair'}
+              isInCouple={subject === 'pair'}
               showBreed={!areSameBreed(cock, hen)}
             />
           ))}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/button';
 import { pickOption } from '@/components/ui/option-sheet';
-import { showToast } from '@/components/ui/toast';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { forbidCouple, getCoupleIds, pinCouple, removeConstraint, setBox } from '@/lib/planning/draft';
@@ -39,14 +38,6 @@ export function PlannedPairCard({ pair, plan }: { pair: PlannedPair; plan: Seaso
     if (option) await saveDraft(setBox(draft, cock.id, option.value));
   }
 
-  async function forbidPair() {
-    await saveDraft(forbidCouple(draft, coupleIds));
-    showToast({
-      text: t('planning.wasForbidden', { pair: coupleName }),
-      actions: [{ label: t('common.undo'), onPress: () => saveDraft(draft) }],
-    });
-  }
-
   return (
     <PairingCard
       pairing={pair}
@@ -69,7 +60,7 @@ export function PlannedPairCard({ pair, plan }: { pair: PlannedPair; plan: Seaso
             icon={Ban}
             label={t('planning.forbid')}
             spoken={`${t('planning.forbid')}: ${coupleName}`}
-            onPress={forbidPair}
+            onPress={() => saveDraft(forbidCouple(draft, coupleIds))}
           />
           <Button
             variant="secondary"

@@ -1,15 +1,15 @@
 import { endRivals } from '@/lib/breeding/pairs';
 import { MATES } from '@/lib/breeding/rules';
 import { inferGenes } from '@/lib/genetics/bird-genes';
-import { isHarmfulPairing } from '@/lib/genetics/risks';
+import { findRisks } from '@/lib/genetics/risks';
 import { changed, existing, newRecord, type Action, type ActionContext } from '@/lib/loft/action';
 import type { Loft } from '@/lib/loft/loft';
 import type { NestBox } from '@/lib/records';
-import { message, Refusal } from '@/lib/text/message';
+import { message, Refusal, type Message } from '@/lib/text/message';
 import { yearOf, type Day } from '@/lib/time/day';
 
 import { assignBoxes, type PlannedBox } from './nest-boxes';
-import { createBreederFilter, findActivePair, type Couple } from './pairing';
+import { createBreederFilter, findActivePair, formatCouple, type Couple } from './pairing';
 
 /** The birds may have changed since they were proposed. */
 function checkBreeders(loft: Loft, couples: readonly Couple[], startedOn: Day) {
@@ -22,16 +22,25 @@ function checkBreeders(loft: Loft, couples: readonly Couple[], startedOn: Day) {
   }
 }
 
+/** Empty for a couple without a harmful combination. */
+function describeHarm(loft: Loft, { cock, hen }: Couple): Message[] {
+  return findRisks(inferGenes(loft, cock), inferGenes(loft, hen))
+    .filter(({ severity }) => severity !== 'minor')
+    .map(({ id, share }) =>
+      message('planning.harmful.body', {
+        pair: formatCouple({ cock, hen }),
+        risk: id,
+        percent: `${Math.round(share * 100)}\u00a0%`,
+      }),
+    );
+}
+
 function confirmHarmfulCouples(loft: Loft, couples: readonly Couple[], { confirm }: ActionContext) {
-  const harmful = couples.filter(({ cock, hen }) =>
-    isHarmfulPairing(inferGenes(loft, cock), inferGenes(loft, hen)),
-  );
-  if (!harmful.length) return;
+  const body = couples.flatMap((couple) => describeHarm(loft, couple));
+  if (!body.length) return;
   confirm({
     title: message('planning.harmful.title'),
-    body: harmful.map(({ cock, hen }) =>
-      message('planning.harmful.body', { cock: cock.ringNumber, hen: hen.ringNumber }),
-    ),
+    body,
     agree: message('planning.harmful.agree'),
     destructive: true,
   });

@@ -1,4 +1,3 @@
-import { inferGenes } from '@/lib/genetics/bird-genes';
 import { canContribute, getColourChance } from '@/lib/genetics/pair-colours';
 import type { Loft } from '@/lib/loft/loft';
 import { getPedigree } from '@/lib/pedigree/pedigree';
@@ -9,10 +8,9 @@ import type { Day } from '@/lib/time/day';
 import type { OnProgress } from '@/lib/time/slices';
 
 import { areSameBreed, isPaired, listBreeders, type BreederSex, type Pairing } from './pairing';
+import { prefetchGenes } from './prefetch-genes';
 
 export const MAX_LISTED_PAIRINGS = 200;
-/** The cards of the first screen, whose genes are inferred before they render. */
-const PREFETCHED_MATE_COUNT = 10;
 /** Above any coefficient, so that pairings with an ancestry cycle sort last. */
 const UNKNOWN_COEFFICIENT = 2;
 
@@ -83,8 +81,7 @@ export function* rankMates(loft: Loft, bird: Bird, query: MateQuery, today: Day)
     };
   });
   pairings.sort(COMPARATORS[order]);
-  const firstBirds = pairings.slice(0, PREFETCHED_MATE_COUNT).flatMap(({ cock, hen }) => [cock, hen]);
-  yield* mapInBatches(firstBirds, 1, (firstBird) => inferGenes(loft, firstBird));
+  yield* prefetchGenes(loft, pairings);
   return { pairings, totalCount: pairings.length };
 }
 

@@ -1,6 +1,6 @@
 import { mean } from 'es-toolkit';
 
-import { inferGenes } from '@/lib/genetics/bird-genes';
+import { inferGenes, type BirdGenes } from '@/lib/genetics/bird-genes';
 import { isHarmfulPairing } from '@/lib/genetics/risks';
 import type { Loft } from '@/lib/loft/loft';
 import { getPedigree } from '@/lib/pedigree/pedigree';
@@ -12,6 +12,7 @@ import { solveAssignment } from './assignment';
 import type { CoupleIds, PlanDraft } from './draft';
 import { assignBoxes, type PlannedBox } from './nest-boxes';
 import { areSameBreed, listBreeders, type BreederSex, type Couple, type Pairing } from './pairing';
+import { prefetchGenes } from './prefetch-genes';
 
 /** The assignment runs in one piece and takes cubic time. */
 export const MAX_BIRDS_PER_SEX = 200;
@@ -50,6 +51,13 @@ const resolveCouples = (selection: Selection, couples: readonly CoupleIds[]): Co
     return cock && hen ? [{ cock, hen }] : [];
   });
 
+/** Inference is lazy. Checking the bird against itself forces it now, within this bird's own time slice. */
+function inferRiskGenes(loft: Loft, bird: Bird): BirdGenes {
+  const genes = inferGenes(loft, bird);
+  isHarmfulPairing(genes, genes);
+  return genes;
+}
+
 /**
  * The pinned pairs, and as many more as are allowed, with the lowest total inbreeding. Returns `undefined`
  * unless both cocks and hens are selected.
@@ -65,8 +73,8 @@ export function* planSeason(loft: Loft, draft: PlanDraft): Task<SeasonPlan | und
   const pinnedBirds = new Set(pinned.flatMap(({ cock, hen }) => [cock, hen]));
 
   const results = yield* getPedigree(loft).analyzeMatrix(cocks, hens);
-  const cockGenes = yield* mapInBatches(cocks, 1, (cock) => inferGenes(loft, cock));
-  const henGenes = yield* mapInBatches(hens, 1, (hen) => inferGenes(loft, hen));
+  const cockGenes = yield* mapInBatches(cocks, 1, (cock) => inferRiskGenes(loft, cock));
+  const henGenes = yield* mapInBatches(hens, 1, (hen) => inferRiskGenes(loft, hen));
   const costs = yield* mapInBatches(cocks, 1, (cock, row) => {
     const forbiddenHens = new Set(forbidden.filter((couple) => couple.cock === cock).map(({ hen }) => hen));
     return hens.map((hen, column) => {
@@ -90,6 +98,8 @@ export function* planSeason(loft: Loft, draft: PlanDraft): Task<SeasonPlan | und
       { cock, hen: hens[column]!, inbreeding: results[row]![column]!, isPinned: pinnedBirds.has(cock) },
     ];
   });
+
+  yield* prefetchGenes(loft, pairs);
 
   const pairedBirds = new Set(pairs.flatMap(({ cock, hen }) => [cock, hen]));
   const coefficients = pairs.flatMap(({ inbreeding }) => inbreeding.coefficient ?? []);

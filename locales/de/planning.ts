@@ -142,7 +142,7 @@ export const planning: typeof en.planning = {
   },
   harmful: {
     title: 'Diese Verpaarung ist schädlich',
-    body: '{{cock}} × {{hen}}: Ein Teil der Nachzucht würde absterben oder leiden.',
+    body: '{{pair}}: $t(genetics.risks.{{risk}})',
     agree: 'Trotzdem anpaaren',
   },
   cannotPair: '{{ring}} lässt sich nicht anpaaren. Das geht nur mit Alttieren im Bestand.',

@@ -147,7 +147,7 @@ export const planning = {
   },
   harmful: {
     title: 'This pairing is harmful',
-    body: '{{cock}} × {{hen}}: some of the young would die or suffer.',
+    body: '{{pair}}: $t(genetics.risks.{{risk}})',
     agree: 'Pair anyway',
   },
   cannotPair: '{{ring}} cannot be paired: only adults in the flock can.',
