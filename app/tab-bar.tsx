@@ -6,6 +6,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import { Pressable, View } from 'react-native';
 
+import { AttentionBadge } from '@/components/sync/attention-badge';
 import { cx } from '@/components/ui/cx';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -47,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <View className={cx('rounded-full px-4 py-0.5', isOpen ? 'bg-primary-soft' : 'bg-transparent')}>
                 <Icon icon={icon} size={24} tone={isOpen ? 'primary' : 'muted-foreground'} />
+                {name === 'more' && <AttentionBadge />}
               </View>
               {/* Five labels share the width, so they stay at their size, as in the system's tab bars. */}
               <Text

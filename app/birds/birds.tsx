@@ -10,6 +10,7 @@ import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
 import { useEdit } from '@/components/editing/use-edit';
 import { GestureTutorial } from '@/components/guide/gesture-tutorial';
 import { DamageBanner } from '@/components/transfer/damage-banner';
+import { RestoreBackupButton } from '@/components/transfer/restore-backup-button';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { List } from '@/components/ui/list';
@@ -55,6 +56,7 @@ function NoRows({ onShowAll }: { onShowAll(): void }) {
         label={t('birds.empty.import')}
         onPress={() => gated(() => go('ImportSheet'))}
       />
+      <RestoreBackupButton />
     </EmptyState>
   );
 }

@@ -36,6 +36,8 @@ export interface CommitOptions {
    * conflicts never block it. `asFiled` keeps the file's timestamps.
    */
   imported?: 'asFiled' | 'stamped';
+  /** The change repairs an existing rule violation, so its undo skips the rules. */
+  isRepair?: boolean;
   onProgress?: OnProgress;
 }
 
@@ -117,18 +119,18 @@ export function createLoftStore({ storage, clock, newId, canEdit }: StoreNeeds) 
     if (revisions.length) publish({ revisions });
   }
 
-  const edit = (prepare: () => Promise<Revision[]>, imported: boolean, onProgress?: OnProgress) =>
+  const edit = (prepare: () => Promise<Revision[]>, skipRules: boolean, onProgress?: OnProgress) =>
     inTurn(async () => {
       if (!canEdit()) throw new NeedsFullAccess();
       const revisions = await prepare();
-      if (!imported) tables.tryOut(revisions, (loftAfter) => checkRules(loftAfter, revisions));
+      if (!skipRules) tables.tryOut(revisions, (loftAfter) => checkRules(loftAfter, revisions));
       await save(revisions, [], onProgress);
       return revisions;
     });
 
   async function commit(
     action: Action,
-    { agreed, imported, onProgress }: CommitOptions = {},
+    { agreed, imported, isRepair = false, onProgress }: CommitOptions = {},
   ): Promise<Saved> {
     const records = new Map<string, StoredRecord>();
     const confirm = (question: Question) => {
@@ -156,7 +158,7 @@ export function createLoftStore({ storage, clock, newId, canEdit }: StoreNeeds) 
         .filter(({ before, after }) => before !== after);
     };
     const revisions = await edit(prepare, Boolean(imported), progressBetween(onProgress, 0.4, 1));
-    return { records: [...records.values()], revisions, imported: Boolean(imported) };
+    return { records: [...records.values()], revisions, imported: Boolean(imported), isRepair };
   }
 
   return {
@@ -166,7 +168,7 @@ export function createLoftStore({ storage, clock, newId, canEdit }: StoreNeeds) 
     async undo(saved: Saved): Promise<number> {
       const undone = await edit(
         async () => reversal(loft, saved, ledgers.read(cloudCopies), clock()),
-        saved.imported,
+        saved.imported || saved.isRepair,
       );
       return saved.revisions.length - undone.length;
     },

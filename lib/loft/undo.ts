@@ -11,6 +11,7 @@ export interface Saved {
   records: StoredRecord[];
   revisions: Revision[];
   imported: boolean;
+  isRepair: boolean;
 }
 
 /** Undo is a new edit. It skips a record that has changed since. */
