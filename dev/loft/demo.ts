@@ -1,3 +1,4 @@
+import { schemaFor } from '@/lib/records';
 import { dayOf } from '@/lib/time/day';
 
 import type { Command } from './command';
@@ -17,11 +18,13 @@ export const demoCommand: Command = {
   parameters: ['BIRDS', 'SEED'],
   async run(birdCount, seed) {
     const today = dayOf(new Date());
-    const records = demoLoft({
+    const demoRecords = demoLoft({
       birds: parseInteger('BIRDS', birdCount, MAX_BIRD_COUNT),
       seed: parseInteger('SEED', seed, MAX_SEED),
       today,
     });
+    // The store orders each record's fields by its schema, so this prints what the app would export.
+    const records = demoRecords.map((record) => schemaFor(record.recordType).parse(record));
     return formatExport({ exportedAt: `${today}T00:00:00.000Z`, incomplete: false, records });
   },
 };

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { isOfType, type StoredRecord } from '@/lib/records';
@@ -8,8 +9,17 @@ export const APP_ID = 'pedigeon';
 /** The fields that identify an export in every format version, past and future. */
 export const exportSignatureSchema = z.object({ app: z.literal(APP_ID), formatVersion: z.int().min(1) });
 
+const TIMESTAMP_WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/;
+
+/** Converts an ISO timestamp with any offset or precision to the stored format. Other values pass through. */
+export function normalizeTimestamp(value: unknown): unknown {
+  if (typeof value !== 'string' || !TIMESTAMP_WITH_OFFSET.test(value)) return value;
+  const date = parseISO(value);
+  return Number.isNaN(date.getTime()) ? value : date.toISOString();
+}
+
 export const exportEnvelopeSchema = exportSignatureSchema.extend({
-  exportedAt: moment,
+  exportedAt: z.preprocess(normalizeTimestamp, moment),
   incomplete: z.boolean().default(false),
   records: z.custom<unknown[]>(Array.isArray),
 });

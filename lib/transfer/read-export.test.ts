@@ -26,6 +26,22 @@ describe('accepted files', () => {
     expect((await readExport(createExportSource(birds), english)).records).toEqual(birds);
   });
 
+  test.each(['2026-05-01T08:30:00Z', '2026-05-01T10:30:00+02:00', '2026-05-01 14:00:00.000000+0530'])(
+    'normalizes the timestamp %s',
+    async (updatedAt) => {
+      const { records } = await readExport(createExportSource([{ ...bird, updatedAt }]), english);
+      expect(records[0].updatedAt).toBe('2026-05-01T08:30:00.000Z');
+    },
+  );
+
+  test('reads null in an optional field as empty', async () => {
+    const { records } = await readExport(
+      createExportSource([{ ...bird, hatchDate: null, origin: null }]),
+      english,
+    );
+    expect(records).toEqual([bird]);
+  });
+
   test('passes on unknown record types and fields', async () => {
     const records = [
       { ...bird, eyeSign: { rings: [1, null] } },
@@ -110,6 +126,7 @@ describe('refused records', () => {
     ['a duplicate id', [bird, bird], /Record 2 .* field “id”/],
     ['a bird that is its own father', [{ ...bird, fatherId: bird.id }], /field “fatherId”/],
     ['more chicks than eggs', [{ ...brood, hatched: 2 }], /\(brood .*field “hatched”/],
+    ['a timestamp without an offset', [{ ...bird, updatedAt: '2026-05-01T08:30:00' }], /field “updatedAt”/],
     ['null as a record', [null], /Record 1 \(unknown type\), field “recordType”/],
   ])('refuses %s', async (_, records, expectedText) => {
     expect(await readRefusal(createExportSource(records))).toMatch(expectedText);

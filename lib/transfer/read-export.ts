@@ -41,7 +41,8 @@ async function parseJson(content: Content, wording: Wording): Promise<unknown> {
     return parser.finishParsing();
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
-    throw new Refusal(hasAppId ? 'transfer.errors.invalidJson' : 'transfer.errors.foreignFile');
+    if (!hasAppId) throw new Refusal('transfer.errors.foreignFile');
+    throw new Refusal('transfer.errors.invalidJson', { position: parser.getItemCount() + 1 });
   }
 }
 

@@ -7,6 +7,8 @@ import { Refusal } from '@/lib/text/message';
 import type { Wording } from '@/lib/text/wording';
 import { inSlices, type OnProgress } from '@/lib/time/slices';
 
+import { normalizeTimestamp } from './export-format';
+
 const MAX_LABEL_LENGTH = 60;
 /** The fields that can identify a record to the user, best first. */
 const LABEL_FIELDS = ['ringNumber', 'name', 'code', 'title', 'id'];
@@ -27,6 +29,20 @@ function describeRecord(raw: unknown, { t }: Wording): string {
     (value) => value && typeof value === 'string',
   );
   return label ? `${type} ${String(label).slice(0, MAX_LABEL_LENGTH)}` : type;
+}
+
+/** Also accepts what other tools write: `null` for an empty field, and timestamps with an offset. */
+function parseRecord(raw: unknown, { t }: Wording) {
+  const schema = schemaFor((raw as Partial<StoredRecord> | null)?.recordType);
+  const result = schema.safeParse(raw);
+  if (result.success) return result;
+
+  const fields = { ...rawFieldsSchema.parse(raw) };
+  for (const issue of result.error.issues) {
+    const field = String(issue.path[0]);
+    fields[field] = normalizeTimestamp(fields[field]) ?? undefined;
+  }
+  return schema.safeParse(fields, inWordsOf(t));
 }
 
 /**
@@ -50,7 +66,6 @@ export async function validateRecords(
   onProgress?: OnProgress,
 ): Promise<StoredRecord[]> {
   const { t } = wording;
-  const parseOptions = inWordsOf(t);
   const records = new Map<string, StoredRecord>();
 
   function validateRecord(raw: unknown, index: number) {
@@ -61,7 +76,7 @@ export async function validateRecords(
         ...error,
       });
 
-    const result = schemaFor((raw as Partial<StoredRecord> | null)?.recordType).safeParse(raw, parseOptions);
+    const result = parseRecord(raw, wording);
     if (!result.success) throw createRefusal(getFirstFieldError(result.error));
     const record = result.data;
     const contradiction = findContradiction(record, wording);
