@@ -18,7 +18,6 @@ import { EmptyState } from '@/components/ui/states';
 import { useLoft } from '@/hooks/use-loft';
 import { useSeason } from '@/hooks/use-season';
 import { useWording } from '@/hooks/use-wording';
-import { dotted } from '@/lib/birds/labels';
 import { filterEntries, type FinanceFilter } from '@/lib/finances/filter';
 import { listFinanceEntries, listFinanceSeasons, summariseSeason } from '@/lib/finances/totals';
 import type { FinanceEntry } from '@/lib/records';
@@ -31,9 +30,9 @@ export function FinancesScreen() {
   const seasons = listFinanceSeasons(loft);
   const [season, setSeason] = useSeason(seasons);
   const [filter, setFilter] = useState<FinanceFilter>({});
-  const entries = listFinanceEntries(loft, season);
   const summaries = summariseSeason(loft, season);
   const summary = summaries.find(({ currency }) => currency === filter.currency) ?? summaries[0];
+  const entries = filterEntries(listFinanceEntries(loft, season), { ...filter, currency: summary?.currency });
 
   function selectSeason(nextSeason: number, currency?: string) {
     setSeason(nextSeason);
@@ -57,7 +56,7 @@ export function FinancesScreen() {
         </Field>
       )}
       <SeasonOverview summary={summary} />
-      <Section title={t('finances.entries')}>
+      <Section title={t('finances.count', { count: entries.length })}>
         <FinanceFilters summary={summary} filter={filter} onChange={setFilter} />
       </Section>
     </>
@@ -66,14 +65,12 @@ export function FinancesScreen() {
   return (
     <Screen
       title={t('finances.title')}
-      subtitle={
-        summary && dotted(t('finances.season', { season }), t('finances.count', { count: entries.length }))
-      }
+      subtitle={summary && t('finances.season', { season })}
       actions={<HeaderAdd {...addProps} />}
     >
       <List
         header={header}
-        items={filterEntries(entries, { ...filter, currency: summary?.currency })}
+        items={entries}
         keyOf={({ id }) => id}
         renderItem={(entry) => (
           <FinanceCard

@@ -15,6 +15,7 @@ import { EmptyState } from '@/components/ui/states';
 import { useLoft } from '@/hooks/use-loft';
 import { useSeason } from '@/hooks/use-season';
 import { useWording } from '@/hooks/use-wording';
+import { dotted } from '@/lib/birds/labels';
 import { listHealthGroups, listHealthYears, type HealthDetails } from '@/lib/health/groups';
 import { formatBirdSelection } from '@/lib/health/labels';
 import { healthKindSchema, type HealthKind } from '@/lib/records';
@@ -56,7 +57,7 @@ export function HealthScreen() {
   return (
     <Screen
       title={t('health.title')}
-      subtitle={hasEntries && t('health.count', { count: groups.length, year })}
+      subtitle={hasEntries && dotted(String(year), t('health.count', { count: groups.length }))}
       actions={
         <>
           <HeaderPrint request={{ kind: 'vaccinations' }} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { AddButton, HeaderEdit } from '@/components/editing/add-buttons';
 import { HeaderPrint } from '@/components/reports/header-print';
@@ -13,11 +14,12 @@ import { GoneScreen } from '@/components/ui/gone-screen';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import type { ScreenProps } from '@/hooks/use-go';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { dotted } from '@/lib/birds/labels';
-import { listResultsInPenOrder } from '@/lib/shows/results';
+import { listResultsInPenOrder, summariseResults } from '@/lib/shows/results';
 import { findShow } from '@/lib/shows/shows';
 
 export function ShowScreen({ route }: ScreenProps<'Show'>) {
@@ -32,8 +34,8 @@ export function ShowScreen({ route }: ScreenProps<'Show'>) {
   const results = listResultsInPenOrder(loft, show);
   return (
     <Screen
-      title={show.name}
-      subtitle={dotted(day(show.date, 'short'), show.place)}
+      title={t('shows.fields.show')}
+      subtitle={t('birds.count.birds', { count: summariseResults(results).birdCount })}
       actions={
         <>
           <HeaderPrint request={{ kind: 'shows', showId: show.id }} />
@@ -42,7 +44,15 @@ export function ShowScreen({ route }: ScreenProps<'Show'>) {
       }
     >
       <List
-        header={results.length > 0 ? <ShowOverview show={show} results={results} /> : undefined}
+        header={
+          <>
+            <View>
+              <Text variant="heading">{show.name}</Text>
+              <Text variant="muted">{dotted(day(show.date), show.place)}</Text>
+            </View>
+            {results.length > 0 && <ShowOverview show={show} results={results} />}
+          </>
+        }
         items={results}
         keyOf={({ id }) => id}
         renderItem={(result) => <ShowResultCard result={result} />}

@@ -1,26 +1,29 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { Button, ButtonRow } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
+import { ChoiceRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { openSheet } from '@/components/ui/sheet-stack';
 import { Text } from '@/components/ui/text';
-import { useLoft } from '@/hooks/use-loft';
+import { useLoft, useLoftValue } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { filterTest } from '@/lib/birds/bird-list';
+import { breedAndColour, dotted } from '@/lib/birds/labels';
+import { ringWithYear } from '@/lib/birds/ring';
 import { findBirds } from '@/lib/birds/roster';
 import type { Bird } from '@/lib/records';
 
-import { BirdCard } from './bird-card';
 import { BirdFilters, type Narrowing } from './bird-filters';
+import { SexSymbol } from './sex-symbol';
+import { ColourSwatch } from './wing-swatch';
 
 interface BirdMultiPickerOptions {
   title: string;
@@ -44,54 +47,60 @@ function setSelected(selection: Selection, birds: readonly Bird[], isSelected: b
 }
 
 function SelectableBird({ bird, selection }: { bird: Bird; selection: Selection }) {
+  const wording = useWording();
+  const { t } = wording;
   const isSelected = useStore(selection, ({ ids }) => ids.has(bird.id));
+  const variety = useLoftValue((loft) => breedAndColour(loft, bird, wording));
   return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isSelected}
-      className="active:opacity-60"
+    <ChoiceRow
+      multiple
+      label={ringWithYear(bird)}
+      detail={dotted(bird.greyed && t('birds.left'), variety)}
+      leading={<ColourSwatch colourId={bird.colourId} size={30} />}
+      trailing={
+        <View className="items-center gap-1">
+          <SexSymbol sex={bird.sex} />
+          {bird.marked && (
+            <View role="img" aria-label={t('birds.marked')}>
+              <Icon icon={Star} tone="mark" size={16} filled />
+            </View>
+          )}
+        </View>
+      }
+      chosen={isSelected}
       onPress={() => setSelected(selection, [bird], !isSelected)}
-    >
-      <BirdCard
-        bird={bird}
-        trailing={
-          <Icon
-            icon={isSelected ? SquareCheck : Square}
-            tone={isSelected ? 'primary' : 'muted-foreground'}
-            size={24}
-          />
-        }
-      />
-    </Pressable>
+    />
   );
 }
 
-interface SelectionButtonsProps {
-  birds: readonly Bird[];
+function SelectAllButton({ birds, selection }: { birds: readonly Bird[]; selection: Selection }) {
+  const { t } = useWording();
+  const isAllSelected = useStore(selection, ({ ids }) => birds.every(({ id }) => ids.has(id)));
+  return (
+    <Button
+      variant="secondary"
+      label={t(isAllSelected ? 'birdSelection.deselectAll' : 'birdSelection.selectAll', {
+        count: birds.length,
+      })}
+      onPress={() => setSelected(selection, birds, !isAllSelected)}
+    />
+  );
+}
+
+interface ConfirmButtonProps {
   selection: Selection;
   onConfirm(ids: string[]): void;
 }
 
-function SelectionButtons({ birds, selection, onConfirm }: SelectionButtonsProps) {
+function ConfirmButton({ selection, onConfirm }: ConfirmButtonProps) {
   const { t } = useWording();
   const { ids } = useStore(selection);
-  const isAllSelected = birds.length > 0 && birds.every(({ id }) => ids.has(id));
   return (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        disabled={birds.length === 0}
-        label={t(isAllSelected ? 'birdSelection.deselectAll' : 'birdSelection.selectAll', {
-          count: birds.length,
-        })}
-        onPress={() => setSelected(selection, birds, !isAllSelected)}
-      />
-      <Button label={t('birdSelection.confirm', { count: ids.size })} onPress={() => onConfirm([...ids])} />
-    </ButtonRow>
+    <Button label={t('birdSelection.confirm', { count: ids.size })} onPress={() => onConfirm([...ids])} />
   );
 }
 
-function BirdMultiPicker(props: BirdMultiPickerOptions & Pick<SelectionButtonsProps, 'onConfirm'>) {
+function BirdMultiPicker(props: BirdMultiPickerOptions & Pick<ConfirmButtonProps, 'onConfirm'>) {
   const { title, where, selectedIds, emptyText, initialShowGreyed, onConfirm } = props;
   const { t } = useWording();
   const loft = useLoft();
@@ -105,14 +114,9 @@ function BirdMultiPicker(props: BirdMultiPickerOptions & Pick<SelectionButtonsPr
   const matchesFilter = filterTest(loft, { ...filter, showGreyed }, today);
   const birds = findBirds(loft, (bird) => matchesFilter(bird) && (!where || where(bird)), filter.search);
 
-  return (
-    <Sheet
-      title={title}
-      fill
-      hasChanges={hasChanges}
-      footer={<SelectionButtons birds={birds} selection={selection} onConfirm={onConfirm} />}
-    >
-      <View className="-mt-2">
+  const header = (
+    <>
+      <View className="-mx-4 -mb-2 -mt-5">
         <BirdFilters filter={filter} onChange={setFilter}>
           {initialShowGreyed !== undefined && (
             <Chip
@@ -124,9 +128,21 @@ function BirdMultiPicker(props: BirdMultiPickerOptions & Pick<SelectionButtonsPr
           )}
         </BirdFilters>
       </View>
+      {birds.length > 0 && <SelectAllButton birds={birds} selection={selection} />}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={title}
+      fill
+      hasChanges={hasChanges}
+      footer={<ConfirmButton selection={selection} onConfirm={onConfirm} />}
+    >
       <List
+        dense
+        header={header}
         items={birds}
-        restartOn={filter}
         keyOf={({ id }) => id}
         renderItem={(bird) => <SelectableBird bird={bird} selection={selection} />}
         empty={

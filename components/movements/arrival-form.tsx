@@ -5,6 +5,7 @@ import { useZodForm } from '@/components/form/use-zod-form';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
+import { shortRing } from '@/lib/birds/ring';
 import { deleteArrival, hasArrival, saveArrival } from '@/lib/movements/actions';
 import { arrivalFormSchema } from '@/lib/movements/forms';
 import type { Bird } from '@/lib/records';
@@ -22,7 +23,7 @@ export function ArrivalForm({ bird }: { bird: Bird }) {
   const { control } = form;
   return (
     <FormSheet
-      title={t('movements.arrivalOf', { ring: bird.ringNumber })}
+      title={t('movements.arrivalOf', { ring: shortRing(bird) })}
       form={form}
       save={(values) => saveArrival(bird.id, values)}
       done={({ price }) =>

@@ -1,5 +1,3 @@
-import LogIn from 'lucide-react-native/icons/log-in';
-
 import { AddButton } from '@/components/editing/add-buttons';
 import { useEdit } from '@/components/editing/use-edit';
 import { Row, RowGroup } from '@/components/ui/rows';
@@ -24,7 +22,6 @@ export function BirdMovements({ bird }: { bird: Bird }) {
   return (
     <RowGroup>
       <Row
-        icon={LogIn}
         label={dotted(t('movements.arrival'), bird.arrivedOn && day(bird.arrivedOn))}
         detail={formatPurchase(loft, bird, wording)}
         onPress={() => openForm(form)}

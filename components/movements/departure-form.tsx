@@ -6,6 +6,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { useZodForm } from '@/components/form/use-zod-form';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/use-wording';
+import { shortRing } from '@/lib/birds/ring';
 import { hasRecipient, saveDeparture } from '@/lib/movements/actions';
 import { departureFormSchema } from '@/lib/movements/forms';
 import { departureReasonSchema, type Bird } from '@/lib/records';
@@ -25,7 +26,7 @@ export function DepartureForm({ bird }: { bird: Bird }) {
   const isSold = reason === 'sold';
   return (
     <FormSheet
-      title={t('movements.departureOf', { ring: bird.ringNumber })}
+      title={t('movements.departureOf', { ring: shortRing(bird) })}
       form={form}
       save={(values) => saveDeparture(bird.id, values)}
       done={({ price }) =>

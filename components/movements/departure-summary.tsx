@@ -1,4 +1,3 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { View } from 'react-native';
 
 import { AddButton } from '@/components/editing/add-buttons';
@@ -23,7 +22,6 @@ export function DepartureSummary({ bird }: { bird: Bird }) {
   return (
     <View className="-mb-2 border-t border-border pt-1">
       <Row
-        icon={LogOut}
         label={t(`movements.reasons.${bird.departureReason}`)}
         detail={formatSale(loft, bird, wording)}
         onPress={() => openForm(form)}

@@ -25,7 +25,7 @@ function ScoreButtons({ score, onSelect }: { score: ScoreInput; onSelect(score: 
   const { t } = useWording();
   const selectedGrade = findGradeByName(score.grade);
   return (
-    <View role="radiogroup" aria-label={t('shows.germanScale')} className="flex-row flex-wrap gap-1.5">
+    <View role="radiogroup" aria-label={t('shows.germanGrades')} className="flex-row flex-wrap gap-1.5">
       {SCORE_OPTIONS.map(({ label, grade, points }) => {
         const isSelected = grade === selectedGrade && points === score.points;
         return (
@@ -35,7 +35,7 @@ function ScoreButtons({ score, onSelect }: { score: ScoreInput; onSelect(score: 
             aria-checked={isSelected}
             onPress={() => onSelect({ grade, points })}
             className={cx(
-              'min-h-11 min-w-[15%] grow items-center justify-center rounded-xl px-2 active:opacity-60',
+              'min-h-11 min-w-[22%] grow items-center justify-center rounded-xl px-2 active:opacity-60',
               isSelected ? 'bg-primary' : 'bg-muted',
             )}
           >
@@ -77,15 +77,7 @@ export function ScoreFields({ form }: { form: UseFormReturn<ResultFormInput, unk
 
   return (
     <>
-      <View>
-        <SwitchRow
-          label={t('shows.germanScale')}
-          detail={t(isGermanScale ? 'shows.germanScaleHint' : 'shows.otherScaleHint')}
-          on={isGermanScale}
-          onChange={setGermanScale}
-        />
-        {isGermanScale && <ScoreButtons score={{ grade, points }} onSelect={setScore} />}
-      </View>
+      {isGermanScale && <ScoreButtons score={{ grade, points }} onSelect={setScore} />}
       <FieldRow>
         <TextField
           control={control}
@@ -96,6 +88,14 @@ export function ScoreFields({ form }: { form: UseFormReturn<ResultFormInput, unk
         />
         <TextField control={control} name="points" label={t('shows.fields.points')} inputMode="decimal" />
       </FieldRow>
+      <View className="-my-2">
+        <SwitchRow
+          label={t('shows.germanScale')}
+          detail={t(isGermanScale ? 'shows.germanScaleHint' : 'shows.otherScaleHint')}
+          on={isGermanScale}
+          onChange={setGermanScale}
+        />
+      </View>
       <TextField control={control} name="award" label={t('shows.fields.award')} autoCorrect={false} />
     </>
   );

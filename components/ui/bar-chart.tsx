@@ -118,7 +118,10 @@ export function BarChart({ label, series, groups, formatValue, formatTick, maxVa
                     );
                   })}
                 </View>
-                <Text className="text-center text-xs text-muted-foreground" style={{ minWidth: labelWidth }}>
+                <Text
+                  className="px-0.5 text-center text-xs text-muted-foreground"
+                  style={{ minWidth: labelWidth }}
+                >
                   {group.shortLabel ?? group.label}
                 </Text>
               </View>

@@ -8,7 +8,6 @@ export const finances: typeof en.finances = {
   season: 'Zuchtjahr {{season}}',
   count_one: '{{count}} Buchung',
   count_other: '{{count}} Buchungen',
-  entries: 'Buchungen',
   byMonth: 'Nach Monat',
   byCategory: 'Nach Kategorie',
   chart: 'Diagramm',

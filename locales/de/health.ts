@@ -5,8 +5,8 @@ export const health: typeof en.health = {
   add: 'Eintrag hinzufügen',
   new: 'Neuer Eintrag',
   edit: 'Eintrag bearbeiten',
-  count_one: '{{count}} Eintrag im Jahr {{year}}',
-  count_other: '{{count}} Einträge im Jahr {{year}}',
+  count_one: '{{count}} Eintrag',
+  count_other: '{{count}} Einträge',
   batchNumber: 'Charge {{batch}}',
   wholeFlock: 'Ganzer Bestand',
   onlyThisBird:

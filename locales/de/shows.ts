@@ -35,6 +35,7 @@ export const shows: typeof en.shows = {
   recordResults: 'Bewertungen eintragen',
   saveAndContinue: 'Speichern und zur nächsten Taube',
   open: '{{name}} öffnen',
+  germanGrades: 'Bewertung',
   germanScale: 'Deutsche Skala',
   germanScaleHint: 'Note und Punkte ergänzen einander.',
   otherScaleHint: 'Aus: Note und Punkte bleiben wie eingegeben.',

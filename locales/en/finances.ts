@@ -6,7 +6,6 @@ export const finances = {
   season: 'Season {{season}}',
   count_one: '{{count}} entry',
   count_other: '{{count}} entries',
-  entries: 'Entries',
   byMonth: 'By month',
   byCategory: 'By category',
   chart: 'Chart',

@@ -3,8 +3,8 @@ export const health = {
   add: 'Add health entry',
   new: 'New health entry',
   edit: 'Edit health entry',
-  count_one: '{{count}} entry in {{year}}',
-  count_other: '{{count}} entries in {{year}}',
+  count_one: '{{count}} entry',
+  count_other: '{{count}} entries',
   batchNumber: 'Batch {{batch}}',
   wholeFlock: 'Whole flock',
   onlyThisBird:

@@ -33,6 +33,7 @@ export const shows = {
   recordResults: 'Record results',
   saveAndContinue: 'Save and go to next bird',
   open: 'Open {{name}}',
+  germanGrades: 'German grades',
   germanScale: 'German scale',
   germanScaleHint: 'Grade and points fill each other in.',
   otherScaleHint: 'Off: grade and points stay as you type them.',
