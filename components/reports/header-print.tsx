@@ -10,5 +10,5 @@ import { openReport } from './report-sheet';
 export function HeaderPrint({ request }: { request: ReportRequest }) {
   const { t } = useWording();
   const label = t('reports.printNamed', { title: t(`reports.kinds.${request.kind}.title`) });
-  return <IconButton icon={Printer} label={label} onPress={() => void openReport(request)} />;
+  return <IconButton icon={Printer} label={label} onPress={() => openReport(request)} />;
 }

@@ -101,21 +101,18 @@ function ShowOptions({ request, onChange }: OptionsProps<'shows'>) {
   const shows = listShows(loft).filter(({ date }) => showSeasonOf(date) === season);
   return (
     <OptionRow>
-      {!request.birdId && (
-        <>
-          <YearChip
-            years={seasons}
-            value={season}
-            onChange={(year) => onChange({ ...request, season: year, showId: undefined })}
-          />
-          <FilterChip
-            label={wording.t('shows.fields.show')}
-            options={createShowOptions(shows, wording)}
-            value={show?.id}
-            onChange={(showId) => onChange({ ...request, season, showId })}
-          />
-        </>
-      )}
+      <YearChip
+        years={seasons}
+        value={season}
+        onChange={(year) => onChange({ ...request, season: year, showId: undefined })}
+      />
+      <FilterChip
+        label={wording.t('shows.fields.show')}
+        options={createShowOptions(shows, wording)}
+        value={show?.id}
+        onChange={(showId) => onChange({ ...request, season, showId })}
+      />
+
       <Chip
         role="checkbox"
         label={wording.t('shows.fields.remarks')}

@@ -10,7 +10,6 @@ async function openPrintDialog({ html, fileName }: PrintDocument) {
     title: fileName,
     srcdoc: html,
   });
-  frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
   await new Promise((resolve) => {
     frame.onload = resolve;

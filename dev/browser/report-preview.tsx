@@ -5,7 +5,10 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-/** An iframe ignores the viewport meta tag and has no pinch zoom, so this scales it and adds a button. */
+/**
+ * An iframe ignores the viewport meta tag and has no pinch zoom, so this scales it and adds a button.
+ * The Content-Security-Policy in `html` blocks scripts.
+ */
 export function ReportPreview({ html, viewportWidth, label }: ReportPreviewProps) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
@@ -15,7 +18,6 @@ export function ReportPreview({ html, viewportWidth, label }: ReportPreviewProps
       {size.width > 0 && (
         <iframe
           title={label}
-          sandbox="allow-same-origin"
           srcDoc={html}
           width={size.width / scale}
           height={size.height / scale}

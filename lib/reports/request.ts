@@ -4,7 +4,7 @@ export type ReportRequest =
   | { kind: 'topBirds' }
   | { kind: 'offspring'; season?: number }
   | { kind: 'pedigree'; birdId: string }
-  | { kind: 'shows'; season?: number; showId?: string; birdId?: string; hideNotes?: boolean }
+  | { kind: 'shows'; season?: number; showId?: string; hideNotes?: boolean }
   | { kind: 'vaccinations'; showId?: string; product?: string; markedOnly?: boolean }
   | { kind: 'register'; year?: number };
 

@@ -1,8 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 
 import { showSeasonOf } from '@/lib/birds/age';
-import { dotted, linkedRing } from '@/lib/birds/labels';
-import { ringWithYear } from '@/lib/birds/ring';
+import { dotted } from '@/lib/birds/labels';
 import type { Loft } from '@/lib/loft/loft';
 import type { Bird, ShowResult } from '@/lib/records';
 import { compareResults, formatGrade, getGermanScore, isJudged } from '@/lib/shows/grades';
@@ -29,16 +28,12 @@ export const listShowSeasons = (loft: Loft): number[] =>
   uniq(listJudgedShows(loft).map(({ date }) => showSeasonOf(date)));
 
 /** The shows that `request` covers, in chronological order, and the subtitle that names them. */
-function selectShows(
-  { season, showId, birdId }: RequestOf<'shows'>,
-  { loft, wording, today }: ReportContext,
-) {
+function selectShows({ season, showId }: RequestOf<'shows'>, { loft, wording, today }: ReportContext) {
   if (showId) {
     const show = findShow(loft, showId);
     return { shows: compact([show]), subtitle: show?.name };
   }
   const shows = listJudgedShows(loft).reverse();
-  if (birdId) return { shows, subtitle: linkedRing(loft, birdId, wording, ringWithYear) };
   const selectedSeason = season ?? listShowSeasons(loft)[0] ?? showSeasonOf(today);
   return {
     shows: shows.filter(({ date }) => showSeasonOf(date) === selectedSeason),
@@ -46,10 +41,10 @@ function selectShows(
   };
 }
 
-/** Judged results, best first. */
-function listResultRows(loft: Loft, show: ShowInfo, birdId: string | undefined): ResultRow[] {
+/** Best first. Birds that are not yet judged appear only in the report of a single show. */
+function listResultRows(loft: Loft, show: ShowInfo, { showId }: RequestOf<'shows'>): ResultRow[] {
   return listShowResults(loft, show)
-    .filter((result) => isJudged(result) && (!birdId || result.birdId === birdId))
+    .filter((result) => showId || isJudged(result))
     .sort(compareResults)
     .flatMap((result) => {
       const bird = loft.get('bird', result.birdId);
@@ -63,7 +58,7 @@ function countResults(results: readonly ShowResult[], { t, number }: Wording): F
   ).length;
   return compact([
     { label: t('reports.figures.birds'), value: number(uniq(results.map(({ birdId }) => birdId)).length) },
-    { label: t('reports.figures.results'), value: number(results.length) },
+    { label: t('reports.figures.results'), value: number(results.filter(isJudged).length) },
     topGradeCount > 0 && { label: t('reports.figures.topGrades'), value: number(topGradeCount) },
     { label: t('shows.awards'), value: number(results.filter(({ award }) => award).length) },
   ]);
@@ -76,7 +71,7 @@ export function renderShowResults(request: RequestOf<'shows'>, context: ReportCo
   const groups = shows
     .map((show) => ({
       heading: { title: show.name, detail: dotted(wording.day(show.date), show.place) },
-      items: listResultRows(loft, show, request.birdId),
+      items: listResultRows(loft, show, request),
     }))
     .filter(({ items }) => items.length > 0);
   const results = groups.flatMap(({ items }) => items.map(({ result }) => result));

@@ -56,9 +56,11 @@ export function selectVaccinations(loft: Loft, today: Day, filter: VaccinationFi
   const lastDay = show?.date ?? today;
   const firstDay = windowDays ? plusDays(lastDay, -windowDays) : '';
   const enteredIds = new Set(show && listShowResults(loft, show).map(({ birdId }) => birdId));
+  const isEntered = (bird: Bird) =>
+    enteredIds.has(bird.id) && (!bird.greyed || (bird.greyedAt ?? '') >= lastDay);
   const candidates = findBirds(
     loft,
-    (bird) => (enteredIds.size > 0 ? enteredIds.has(bird.id) : !bird.greyed) && (!markedOnly || bird.marked),
+    (bird) => (enteredIds.size > 0 ? isEntered(bird) : !bird.greyed) && (!markedOnly || bird.marked),
   );
 
   const rows = candidates.flatMap((bird) => {

@@ -1,3 +1,5 @@
+import { unescape } from 'es-toolkit';
+
 import { breederOf } from '@/lib/loft/owner';
 import { loftOf } from '@/lib/loft/tables';
 import type { Bird, FieldsOf, StoredRecord } from '@/lib/records';
@@ -119,3 +121,24 @@ export function createReportRecords(birdCount: number, text: string, notes = tex
   ];
   return { records, birds };
 }
+
+/** The visible text of `html`, with each symbol as `[label]`. */
+export const extractText = (html: string): string =>
+  unescape(
+    html
+      .replace(/<head>.*<\/head>/s, '')
+      .replace(/<svg[^>]*aria-label="([^"]*)"[^>]*>/g, '[$1]')
+      .replace(/<[^>]*>/g, ' ')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  );
+
+/** The cell texts of all rows below the column heads, group headings included. */
+export const extractRows = (html: string): string[][] =>
+  [...html.replace(/<thead>.*?<\/thead>/gs, '').matchAll(/<tr.*?<\/tr>/gs)].map(([row]) =>
+    [...row.matchAll(/<t[dh][ >].*?<\/t[dh]>/gs)].map(([cell]) => extractText(cell)),
+  );
+
+/** The totals above the table, by label. */
+export const extractFigures = (html: string) =>
+  Object.fromEntries([...html.matchAll(/<dt>(.*?)<\/dt><dd>(.*?)<\/dd>/g)].map((match) => match.slice(1)));

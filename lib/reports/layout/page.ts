@@ -140,7 +140,8 @@ export function createPageLayout(options: PageOptions, context: PageContext): Pa
 .page { box-sizing: content-box; width: ${width}px; min-height: ${height}px; padding: ${margins.top}px ${margins.right}px 0 ${margins.left}px }
 @media screen {
   html { background: #71717a }
-  .page { margin: ${PREVIEW_GUTTER}px auto; padding-bottom: ${margins.bottom}px; background: #fff }
+  body { display: grid; align-content: center; gap: ${PREVIEW_GUTTER}px; min-height: 100vh; padding: ${PREVIEW_GUTTER}px 0 }
+  .page { margin: 0 auto; padding-bottom: ${margins.bottom}px; background: #fff }
 }${styles}</style>
 </head>
 <body>
