@@ -12,10 +12,10 @@ import { ColumnsSheet } from './columns-sheet';
 
 interface FileSummaryProps extends Spreadsheet {
   onChangeTables(tables: Table[]): void;
-  onChangeFile(): void;
+  onPickFile(): Promise<void>;
 }
 
-export function FileSummary({ fileName, tables, onChangeTables, onChangeFile }: FileSummaryProps) {
+export function FileSummary({ fileName, tables, onChangeTables, onPickFile }: FileSummaryProps) {
   const wording = useWording();
   const { t } = wording;
 
@@ -31,7 +31,7 @@ export function FileSummary({ fileName, tables, onChangeTables, onChangeFile }: 
         icon={FileSpreadsheet}
         label={fileName}
         detail={t('spreadsheets.start.chooseAnother')}
-        onPress={onChangeFile}
+        onPress={onPickFile}
       />
       <Row
         icon={Columns3}

@@ -39,12 +39,12 @@ function PreviewItem({ plan, tab, index }: { plan: ImportPlan; tab: PreviewTab; 
 
 interface ImportPreviewProps {
   spreadsheet: Spreadsheet;
-  /** Receives `undefined` when the user wants another file. */
-  onChange(spreadsheet: Spreadsheet | undefined): void;
+  onChange(spreadsheet: Spreadsheet): void;
+  onPickFile(): Promise<void>;
   onFinish(finishedImport: FinishedImport): void;
 }
 
-export function ImportPreview({ spreadsheet, onChange, onFinish }: ImportPreviewProps) {
+export function ImportPreview({ spreadsheet, onChange, onPickFile, onFinish }: ImportPreviewProps) {
   const wording = useWording();
   const { t, say, number } = wording;
   const { commit } = useEdit();
@@ -70,7 +70,7 @@ export function ImportPreview({ spreadsheet, onChange, onFinish }: ImportPreview
       <FileSummary
         {...spreadsheet}
         onChangeTables={(tables) => onChange({ ...spreadsheet, tables })}
-        onChangeFile={() => onChange(undefined)}
+        onPickFile={onPickFile}
       />
       {analysis && <ImportQuestions analysis={analysis} answers={answers} onChange={setAnswers} />}
       {isPending && <ImportProgress label={t('spreadsheets.progress.checking')} percent={percent} />}

@@ -1,8 +1,11 @@
 import { range } from 'es-toolkit';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { View } from 'react-native';
 
 import { Card, CardHead } from '@/components/ui/card';
 import { Field, PickerButton } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
 import type { Option } from '@/components/ui/option';
 import { pickOption } from '@/components/ui/option-sheet';
 import { ChoiceRow } from '@/components/ui/rows';
@@ -36,6 +39,7 @@ function QuestionCard<Value>({ question, hint, options, value, onChange }: Quest
             <ChoiceRow
               key={option.label}
               label={option.label}
+              leading={<Icon icon={option.value === value ? CircleDot : Circle} tone="primary" />}
               chosen={option.value === value}
               onPress={() => onChange(option.value)}
             />

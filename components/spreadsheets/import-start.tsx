@@ -3,20 +3,16 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Monitor from 'lucide-react-native/icons/monitor';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { ScrollScreen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useApp } from '@/context/app-context';
 import { useWording } from '@/hooks/use-wording';
-import { openSpreadsheet, type Spreadsheet } from '@/lib/spreadsheets/open-spreadsheet';
-import { reasonOf, type Message } from '@/lib/text/message';
-import { rethrowAsRefusal } from '@/lib/transfer/rethrow';
 
 import { ImportProgress } from './import-progress';
+import type { SpreadsheetPicker } from './use-spreadsheet-picker';
 
 const HINTS = [
   { key: 'columns', icon: Columns3 },
@@ -24,27 +20,8 @@ const HINTS = [
   { key: 'safety', icon: ShieldCheck },
 ] as const;
 
-const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
-
-export function ImportStart({ onOpen }: { onOpen(spreadsheet: Spreadsheet): void }) {
+export function ImportStart({ pickFile, percent, failure }: SpreadsheetPicker) {
   const { t, say } = useWording();
-  const { files } = useApp();
-  const [percent, setPercent] = useState<number>();
-  const [failure, setFailure] = useState<Message>();
-
-  async function chooseFile() {
-    const source = await files.pick().catch(rethrowAsRefusal('transfer.errors.readFailed'));
-    if (!source) return;
-    setPercent(0);
-    // The progress must be on screen before parsing blocks the thread.
-    await waitForFrame();
-    await openSpreadsheet(source, (share) => setPercent(Math.floor(share * 100))).then(
-      onOpen,
-      (error: unknown) => setFailure(reasonOf(error)),
-    );
-    setPercent(undefined);
-  }
-
   if (percent !== undefined) {
     return (
       <ScrollScreen title={t('spreadsheets.screenTitle')}>
@@ -60,7 +37,7 @@ export function ImportStart({ onOpen }: { onOpen(spreadsheet: Spreadsheet): void
         title={t('spreadsheets.start.title')}
         text={t('spreadsheets.start.text')}
       >
-        <Button icon={FolderOpen} label={t('spreadsheets.start.choose')} onPress={chooseFile} />
+        <Button icon={FolderOpen} label={t('spreadsheets.start.choose')} onPress={pickFile} />
       </EmptyState>
       <RowGroup>
         {HINTS.map(({ key, icon }) => (

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { SexSymbol } from '@/components/birds/sex-symbol';
@@ -62,14 +63,12 @@ export function DraftCard({ draft, loftAfter }: { draft: Draft; loftAfter: Loft 
   const { bird, row } = draft;
   const father = loftAfter.get('bird', bird.fatherId);
   const mother = loftAfter.get('bird', bird.motherId);
-  const description = dotted(
-    bird.hatchDate ? wording.day(bird.hatchDate, 'short') : String(bird.ringYear),
-    breedAndColour(loftAfter, bird, wording),
-  );
-  const parents = dotted(
+  const lines = compact([
+    dotted(String(bird.ringYear), breedAndColour(loftAfter, bird, wording)),
+    bird.hatchDate && t('birds.hatchedOn', { date: wording.day(bird.hatchDate) }),
     father && t('spreadsheets.preview.father', { ring: ringWithYear(father) }),
     mother && t('spreadsheets.preview.mother', { ring: ringWithYear(mother) }),
-  );
+  ]);
   return (
     <Card
       accessible
@@ -78,7 +77,7 @@ export function DraftCard({ draft, loftAfter }: { draft: Draft; loftAfter: Loft 
     >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text variant="strong" tabular className="shrink text-[1.0625rem] leading-6">
-          {bird.hatchDate ? ringWithYear(bird) : bird.ringNumber}
+          {bird.ringNumber}
         </Text>
         <SexSymbol sex={bird.sex} />
         {bird.greyed && <Badge label={t(bird.ancestorOnly ? 'birds.ancestorOnly' : 'birds.left')} />}
@@ -88,8 +87,7 @@ export function DraftCard({ draft, loftAfter }: { draft: Draft; loftAfter: Loft 
           </Text>
         )}
       </View>
-      <Text variant="muted">{description}</Text>
-      {parents ? <Text variant="muted">{parents}</Text> : null}
+      <Text variant="muted">{lines.join('\n')}</Text>
       {bird.notes ? (
         <Text numberOfLines={3} className="text-sm">
           {bird.notes}

@@ -123,6 +123,13 @@ function assignStrainAsBreed(columns: Column[]): void {
   if (breedCount > strain.samples.length / 2) strain.field = 'breed';
 }
 
+/** Excel replaces ♂ and ♀ with question marks when it saves a CSV file as Windows-1252. */
+function flagLostSexSymbols(columns: Column[], dataRows: readonly Cell[][]): void {
+  const column = findField(columns, 'sex');
+  if (column?.samples.join() !== '?') return;
+  if (dataRows.filter((row) => row[column.index]?.text).length > 1) column.warning = 'lostSexSymbols';
+}
+
 /** Gives every column that has a heading or a value its field. Unknown columns go into the notes. */
 export function detectColumns(headings: readonly string[], dataRows: readonly Cell[][]): Column[] {
   const columnCount = dataRows.reduce((count, row) => Math.max(count, row.length), headings.length);
@@ -138,6 +145,7 @@ export function detectColumns(headings: readonly string[], dataRows: readonly Ce
   resolveRepeatedFields(columns);
   assignRingPrefixes(columns);
   assignStrainAsBreed(columns);
+  flagLostSexSymbols(columns, dataRows);
   return columns;
 }
 

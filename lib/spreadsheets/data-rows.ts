@@ -21,9 +21,11 @@ export interface DataRow {
 const PLACEHOLDER = /^([-–—?./_]+|n\/a|n\.a\.|k\. ?a\.?|null|none|nan|unknown|unbekannt|unbek\.?|keine)$/i;
 const DITTO_MARK = /^(-? ?["“”„〃] ?-?|''|dto\.?|dito|ditto)$/i;
 const FORMULA_ERROR = /^#(N\/A|NV|NAME\?|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|NULL|DIV\/0)!|#{2,})$/;
-const TOTAL_LABEL = /^(summe|zwischensumme|gesamt\w*|insgesamt|anzahl|(sub|grand )?totals?|sum|count)\b/i;
+const TOTAL_LABEL =
+  /^(summe|zwischensumme|gesamt(zahl|summe|bestand)?|insgesamt|anzahl|(sub|grand )?totals?|sum|count)\b/i;
 /** No ring has a colon or a long word, and every ring has a digit. */
 const PROSE = /:|\p{L}{5}|^\D*$/u;
+const GROUP_LABEL = /^(paar|pair|box|nest|loft|page)\b/i;
 const RING_HEADING = /ring|band/i;
 const FREE_TEXT_FIELDS: readonly Field[] = ['notes', 'labelledNote', 'name', 'ignored'];
 
@@ -71,6 +73,19 @@ function readRepeatedHeader(table: Table, rowIndex: number): Column[] | undefine
   return isHeader ? columns : undefined;
 }
 
+/** A totals row has its label or a count where birds have their ring. */
+function isTotalsRow(row: DataRow, firstCell: Cell): boolean {
+  if (!TOTAL_LABEL.test(firstCell.text) || firstCell === getCell(row, 'notes')) return false;
+  const ringCell = getCell(row, 'ring');
+  return ringCell === firstCell || /^\d*$/.test(ringCell.text);
+}
+
+/** The defaults in a sheet's name or title, unless a column states the same field for each bird. */
+function parseTableDefaults({ columns }: Table, text: string): Defaults | undefined {
+  const defaults = parseDefaults(text);
+  return defaults && columns.some(({ field }) => field in defaults) ? undefined : defaults;
+}
+
 /** The rows below the header, without empty rows, repeated headers, section headings and totals. */
 export async function extractDataRows(
   table: Table,
@@ -78,58 +93,59 @@ export async function extractDataRows(
   onProgress?: OnProgress,
 ): Promise<DataRow[]> {
   const { sheet, headerIndex, dialect } = table;
-  const reportHeader = createReporter(problems, {
-    sheetName: sheet.name,
-    rowNumber: Math.max(1, headerIndex + 1),
-  });
+  const reportHeader = createReporter(problems, { sheetName: sheet.name, rowNumber: headerIndex + 1 || 1 });
   for (const { warning, heading } of table.columns) if (warning) reportHeader(warning, { heading });
-  const sheetDefaults = parseDefaults(sheet.name);
-  const hasOwnColumn = table.columns.some(({ field }) => field in (sheetDefaults ?? {}));
-  const baseDefaults = hasOwnColumn ? undefined : sheetDefaults;
-  if (baseDefaults) reportHeader('sheetNameDefaults', { value: sheet.name });
+  const sheetDefaults = parseTableDefaults(table, sheet.name);
+  if (sheetDefaults) reportHeader('sheetNameDefaults', { value: sheet.name });
 
   const alignRow = createRowAligner(table);
   const dataRows: DataRow[] = [];
   let columns = table.columns;
   let sections: Defaults[] = [];
 
-  function visitRow(rawCells: Cell[], rowIndex: number) {
-    const [firstCell, secondCell] = rawCells.filter(hasText);
-    if (rowIndex <= headerIndex || !firstCell) return;
+  function visitRow(cells: Cell[], rowIndex: number) {
+    const [firstCell, secondCell] = cells.filter(hasText);
+    if (rowIndex === headerIndex || !firstCell) return;
     const location = { sheetName: sheet.name, rowNumber: rowIndex + 1 };
     const report = createReporter(problems, location);
-    // The app's own export holds nothing but birds, and every value is meant literally.
-    if (dialect === 'pedigeon') {
-      dataRows.push({ location, report, cells: rawCells, columns, dialect, defaults: {} });
-      return;
-    }
-
-    const repeatedColumns = readRepeatedHeader(table, rowIndex);
-    if (repeatedColumns) {
-      columns = repeatedColumns;
-      return;
-    }
-    const value = firstCell.text;
-    if (TOTAL_LABEL.test(value)) return report('notABird', { value });
-    if (!secondCell && columns.length > 1) {
-      const section = parseDefaults(value);
-      if (section || PROSE.test(value)) {
-        sections = section ? enterSection(sections, section) : [];
-        return report(section ? 'sectionHeading' : 'notABird', { value });
-      }
-    }
-
-    const cells = columns === table.columns ? alignRow(rawCells) : rawCells;
-    if (!cells) return report('surplusCells');
     const row = {
       location,
       report,
       cells,
       columns,
       dialect,
-      defaults: Object.assign({}, baseDefaults, ...sections),
+      defaults: Object.assign({}, sheetDefaults, ...sections),
     };
-    dataRows.push({ ...row, cells: cleanCells(row, dataRows.at(-1)?.cells ?? []) });
+    const isTitle = rowIndex < headerIndex;
+    // The app's own export holds nothing but birds, and every value is meant literally.
+    if (dialect === 'pedigeon' && !isTitle) return dataRows.push(row);
+
+    const value = firstCell.text;
+    const isLoneCell = !secondCell && columns.length > 1;
+    const section = isLoneCell && (isTitle ? parseTableDefaults(table, value) : parseDefaults(value));
+    if (section) {
+      sections = enterSection(sections, section);
+      return report('sectionHeading', { value });
+    }
+    if (isTitle) return;
+    if (isTotalsRow(row, firstCell)) return report('notABird', { value });
+    if (isLoneCell && (PROSE.test(value) || GROUP_LABEL.test(value))) {
+      // An unknown heading may end any open section.
+      sections = [];
+      return report('notABird', { value });
+    }
+    const repeatedColumns = readRepeatedHeader(table, rowIndex);
+    if (repeatedColumns) {
+      columns = repeatedColumns;
+      return;
+    }
+
+    const alignedCells = columns === table.columns ? alignRow(cells) : cells;
+    if (!alignedCells) return report('surplusCells');
+    dataRows.push({
+      ...row,
+      cells: cleanCells({ ...row, cells: alignedCells }, dataRows.at(-1)?.cells ?? []),
+    });
   }
 
   await inSlices(sheet.rows, visitRow, onProgress);

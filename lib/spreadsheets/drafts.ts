@@ -37,20 +37,33 @@ export type RowDraft = Draft & { row: BirdRow };
 const isSet = (bird: Partial<Bird>, field: ComparedField): boolean =>
   Boolean(bird[field]) && !(field === 'sex' && bird.sex === 'unknown');
 
-/** A stored parent or child that rules out the sex or hatch date of `bird`. */
-function findContradictingRelative(loft: Loft, bird: Bird, field: ComparedField): Bird | undefined {
-  const children = childrenOf(loft, bird.id);
+/** The stored parents and children of a bird, with the values that earlier rows have filled in. */
+interface Relatives {
+  parents: Bird[];
+  children: Bird[];
+}
+
+/** A parent or child that rules out the sex or hatch date of `bird`. */
+function findContradictingRelative(
+  { parents, children }: Relatives,
+  bird: Bird,
+  field: ComparedField,
+): Bird | undefined {
   if (field === 'sex')
     return children.find((child) => bird.sex !== (child.fatherId === bird.id ? 'cock' : 'hen'));
   if (field !== 'hatchDate') return undefined;
-  const parents = [bird.fatherId, bird.motherId].flatMap((id) => loft.get('bird', id) ?? []);
   return (
     parents.find((parent) => hatchedTooLate(parent, bird)) ??
     children.find((child) => hatchedTooLate(bird, child))
   );
 }
 
-function mergeIntoExisting(loft: Loft, existing: Bird, row: BirdRow, fields: FieldsOf<'bird'>): RowDraft {
+function mergeIntoExisting(
+  existing: Bird,
+  relatives: Relatives,
+  row: BirdRow,
+  fields: FieldsOf<'bird'>,
+): RowDraft {
   let bird = { ...existing };
   const conflicts: ComparedField[] = [];
   for (const field of MERGED_FIELDS) {
@@ -60,7 +73,7 @@ function mergeIntoExisting(loft: Loft, existing: Bird, row: BirdRow, fields: Fie
       continue;
     }
     const filled = { ...bird, [field]: fields[field] };
-    const relative = findContradictingRelative(loft, filled, field);
+    const relative = findContradictingRelative(relatives, filled, field);
     if (relative) row.source.report('conflictsWithRelative', { ring: ringWithYear(relative) });
     else bird = filled;
   }
@@ -75,16 +88,22 @@ function mergeIntoExisting(loft: Loft, existing: Bird, row: BirdRow, fields: Fie
   return { bird, existing, row, conflicts };
 }
 
-/** A new bird, or the loft's bird of that ring with its empty fields filled. Nothing is overwritten. */
-export function createDraft(
-  loft: Loft,
-  row: BirdRow,
-  fields: FieldsOf<'bird'>,
-  newId: () => string,
-): RowDraft {
-  const [existing] = birdsWithRing(loft, fields);
-  if (existing) return mergeIntoExisting(loft, existing, row, fields);
-  return { bird: newRecord('bird', newId(), fields), row, conflicts: [] };
+/** Each draft is a new bird, or the loft's bird of that ring with its empty fields filled. */
+export function createDraftFactory(loft: Loft, newId: () => string) {
+  const mergedBirds = new Map<string, Bird>();
+  const getLatest = (bird: Bird) => mergedBirds.get(bird.id) ?? bird;
+  const getRelatives = ({ id, fatherId, motherId }: Bird): Relatives => ({
+    parents: [fatherId, motherId].flatMap((parentId) => loft.get('bird', parentId) ?? []).map(getLatest),
+    children: childrenOf(loft, id).map(getLatest),
+  });
+
+  return (row: BirdRow, fields: FieldsOf<'bird'>): RowDraft => {
+    const [existing] = birdsWithRing(loft, fields);
+    if (!existing) return { bird: newRecord('bird', newId(), fields), row, conflicts: [] };
+    const draft = mergeIntoExisting(existing, getRelatives(existing), row, fields);
+    mergedBirds.set(existing.id, draft.bird);
+    return draft;
+  };
 }
 
 /** The fields that the import changes in an existing bird. */

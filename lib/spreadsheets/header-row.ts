@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import { countRecognizedFields, recognizeHeading } from './headings';
 import { hasText, type Cell, type Sheet } from './sheet';
 import { parseSexText } from './values/sex';
@@ -41,18 +43,25 @@ export function getHeadings(rows: readonly Cell[][], headerIndex: number): strin
   return headings;
 }
 
-function scoreHeadings(headings: string[]): number {
-  const fields = new Set(headings.flatMap((heading) => recognizeHeading(heading) ?? []));
-  return fields.size + (fields.has('ring') ? 1 : 0);
+/** Outweighs any number of other fields. */
+const RING_SCORE = 100;
+
+function scoreHeader({ rows }: Sheet, index: number): number {
+  const fields = new Set(getHeadings(rows, index).flatMap((heading) => recognizeHeading(heading) ?? []));
+  return fields.size + (fields.has('ring') && fields.size > 1 ? RING_SCORE : 0);
 }
 
-/** The index of the row with the most recognised headings; without any, of the first non-empty row. */
+/**
+ * The index of the first row that names the ring and another field, or else of the row with the most
+ * recognised headings. A later header never wins over such a row, since rows above the header are not read.
+ */
 export function findHeaderIndex(sheet: Sheet): number {
-  let best = { index: 0, score: -1 };
-  for (const index of listHeaderCandidates(sheet)) {
-    const score = scoreHeadings(getHeadings(sheet.rows, index));
-    const isSecondHeaderRow = score === best.score && score > 2 && index === best.index + 1;
-    if (score > best.score || isSecondHeaderRow) best = { index, score };
-  }
-  return best.index;
+  const candidates = listHeaderCandidates(sheet);
+  const index =
+    candidates.find((candidate) => scoreHeader(sheet, candidate) > RING_SCORE) ??
+    maxBy(candidates, (candidate) => scoreHeader(sheet, candidate)) ??
+    0;
+  const score = scoreHeader(sheet, index);
+  const hasSecondHeaderRow = score > 1 && scoreHeader(sheet, index + 1) >= score;
+  return hasSecondHeaderRow ? index + 1 : index;
 }

@@ -67,7 +67,7 @@ const PARENTS_BY_KEYWORD = indexKeywords({
 });
 const PARENT_WORD = /fathers?|sires?|vater(?:tier|s)?|mothers?|dams?|mutter(?:tier)?/;
 const FILLER_WORDS = new Set(['of', 'the', 'des', 'der', 'vom', 'von']);
-const NUMBER_KEYWORD = /^(nr|no|number|nummer|id)?$/;
+const PARENT_RING_QUALIFIER = /^(nr|no|number|nummer|id|10|01|♂|♀)?$/;
 
 /** Recognises `Vater`, `Ring-Nr. des Vaters`, `sire year` and `Vater × Mutter`. */
 function recognizeParentHeading(words: string[]): Field | undefined {
@@ -75,7 +75,7 @@ function recognizeParentHeading(words: string[]): Field | undefined {
   const parent = PARENTS_BY_KEYWORD.get(PARENT_WORD.exec(keyword)?.[0] ?? '');
   if (!parent) return undefined;
   const qualifier = keyword.replace(PARENT_WORD, '');
-  if (NUMBER_KEYWORD.test(qualifier) || FIELDS_BY_KEYWORD.get(qualifier) === 'ring') return parent;
+  if (PARENT_RING_QUALIFIER.test(qualifier) || FIELDS_BY_KEYWORD.get(qualifier) === 'ring') return parent;
   if (FIELDS_BY_KEYWORD.get(qualifier) === 'year') return `${parent}Year`;
   return PARENTS_BY_KEYWORD.get(qualifier.replace(/^x/, '')) === 'mother' ? 'parents' : undefined;
 }
@@ -85,6 +85,9 @@ function recognizePhrase(phrase: string): Field | undefined {
   return FIELDS_BY_KEYWORD.get(words.join('')) ?? recognizeParentHeading(words);
 }
 
+const isQualifier = (word: string): boolean =>
+  PARENTS_BY_KEYWORD.has(word) || /^(mm|size|groesse)$/.test(word);
+
 /** Also recognises a heading with a hint, `Schlupf (TT.MM.JJ)`, and one in two languages, `Rasse / Breed`. */
 export function recognizeHeading(heading: string): Field | undefined {
   const [field, ...otherFields] = heading
@@ -92,7 +95,11 @@ export function recognizeHeading(heading: string): Field | undefined {
     .split(/[/\n]/)
     .map(recognizePhrase);
   const isConsistent = otherFields.every((other) => !other || other === field || other === 'year');
-  return recognizePhrase(heading) ?? (isConsistent ? field : undefined);
+  // `Ring (mm)` is a size, and `Farbe (Vater)` is not the bird's own colour.
+  const isQualified = field !== 'father' && field !== 'mother' && splitWords(heading).some(isQualifier);
+  // With a slash, `Ring/Jahr` is the ring including its year, and not `Ringjahr`.
+  if (field === 'ring' && otherFields[0] === 'year' && heading.includes('/')) return field;
+  return recognizePhrase(heading) ?? (isConsistent && !isQualified ? field : undefined);
 }
 
 export function countRecognizedFields(row: readonly Cell[]): number {

@@ -11,7 +11,7 @@ import { inSlices, progressBetween, type OnProgress } from '@/lib/time/slices';
 
 import { parseBirdRow, type BirdRow, type ParseContext } from './bird-rows';
 import { extractDataRows, type DataRow } from './data-rows';
-import { createDraft, listAddedFields, type Draft, type RowDraft } from './drafts';
+import { createDraftFactory, listAddedFields, type Draft, type RowDraft } from './drafts';
 import { linkParents } from './link-parents';
 import type { Problem } from './problem';
 import {
@@ -92,11 +92,12 @@ async function parseUniqueRows(dataRows: DataRow[], context: ParseContext, onPro
 async function planRecords(rows: BirdRow[], { loft, today, newId, onProgress }: ImportContext) {
   const breeds = resolveVarieties(loft, 'breed', compact(rows.map((row) => row.breedName)), newId);
   const colours = resolveVarieties(loft, 'colourVariety', compact(rows.map((row) => row.colourName)), newId);
+  const createDraft = createDraftFactory(loft, newId);
   const rowDrafts: RowDraft[] = [];
   const addDraft = (row: BirdRow) => {
     const breedId = breeds.idsByName.get(row.breedName);
     const colourId = colours.idsByName.get(row.colourName);
-    rowDrafts.push(createDraft(loft, row, { ...row.fields, breedId, colourId }, newId));
+    rowDrafts.push(createDraft(row, { ...row.fields, breedId, colourId }));
   };
   await inSlices(rows, addDraft, progressBetween(onProgress, 0, 0.4));
   const linkContext = { currentYear: yearOf(today), newId };
@@ -137,7 +138,7 @@ export async function analyzeImport(
     dataRows = dataRows.concat(await extractDataRows(table, problems, onTableProgress));
   }
 
-  const dates = resolveDateOrder(dataRows, answers.dateOrder, yearOf(today));
+  const dates = await resolveDateOrder(dataRows, answers.dateOrder, yearOf(today));
   const sexes = resolveSexCoding(dataRows, answers.sexCoding);
   const questions = { dateOrderQuestion: dates.question, sexCodingQuestion: sexes.question };
   if ((dates.question && !answers.dateOrder) || (sexes.question && !answers.sexCoding)) return questions;

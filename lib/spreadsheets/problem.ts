@@ -40,6 +40,7 @@ const OUTCOMES = {
   assumedAncestorYear: 'assumed',
   assumedRingColumn: 'assumed',
   repeatedColumn: 'assumed',
+  lostSexSymbols: 'assumed',
   sheetNameDefaults: 'assumed',
 } as const;
 

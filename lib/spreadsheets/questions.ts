@@ -1,4 +1,5 @@
 import type { Day } from '@/lib/time/day';
+import { inSlices } from '@/lib/time/slices';
 
 import { getCell, type DataRow } from './data-rows';
 import type { Field } from './headings';
@@ -26,27 +27,27 @@ export interface SexCodingQuestion {
 const DATE_FIELDS: readonly Field[] = ['hatchDate', 'departure', 'arrivedOn'];
 
 /** One date such as 31/01/2024 decides the order for the file, unless another date contradicts it. */
-export function resolveDateOrder(
+export async function resolveDateOrder(
   rows: readonly DataRow[],
   answer: DateOrder | undefined,
   currentYear: number,
-): { order?: DateOrder; question?: DateOrderQuestion } {
+): Promise<{ order?: DateOrder; question?: DateOrderQuestion }> {
   const provenOrders = new Set<DateOrder>();
   let question: DateOrderQuestion | undefined;
-  for (const { columns, cells, location } of rows) {
+  const visitRow = ({ columns, cells, location }: DataRow) => {
     for (const { index, field } of columns) {
       const cell = DATE_FIELDS.includes(field) ? cells[index] : undefined;
       const order = cell?.text && classifyDateOrder(cell);
       if (!order) continue;
-      if (order !== 'ambiguous') provenOrders.add(order);
-      else if (!question) {
-        const dayFirst = parseDate(cell, { currentYear, order: 'dayFirst' });
-        const monthFirst = parseDate(cell, { currentYear, order: 'monthFirst' });
-        if (dayFirst && monthFirst)
-          question = { ...location, value: cell.text, readings: { dayFirst, monthFirst } };
-      }
+      const dayFirst = parseDate(cell, { currentYear, order: 'dayFirst' });
+      const monthFirst = parseDate(cell, { currentYear, order: 'monthFirst' });
+      if (!dayFirst || !monthFirst) continue;
+      if (order === 'ambiguous')
+        question ??= { ...location, value: cell.text, readings: { dayFirst, monthFirst } };
+      else provenOrders.add(order);
     }
-  }
+  };
+  await inSlices(rows, visitRow);
   return provenOrders.size === 1 ? { order: [...provenOrders][0] } : { order: answer, question };
 }
 

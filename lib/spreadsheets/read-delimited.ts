@@ -18,7 +18,9 @@ function decodeText(bytes: Uint8Array): string {
   // chardet needs seconds for a large file, and only non-ASCII bytes carry information.
   const firstNonAscii = bytes.findIndex((byte) => byte > 0x7f);
   const sample = bytes.subarray(Math.max(0, firstNonAscii)).subarray(0, SAMPLE_LENGTH);
-  const match = analyse(sample).find(({ name }) => UNICODE_ENCODING.test(name));
+  const match = analyse(sample).find(
+    ({ name, confidence }) => UNICODE_ENCODING.test(name) && confidence > 10,
+  );
   return iconv.decode(bytes, match?.name ?? 'windows-1252');
 }
 

@@ -29,16 +29,20 @@ function parseYearCell({ dialect }: DataRow, cell: Cell, currentYear: number): n
   return exportedYear ?? parseYear(cell, currentYear);
 }
 
-/** Returns `undefined` if Excel has converted the ring. */
+/** Returns `undefined` if Excel has converted the ring. `statedYear` is the value of its year column. */
 function parseRingCell(
   { dialect }: DataRow,
   cell: Cell,
+  statedYear: number | undefined,
   currentYear: number,
 ): { ring: string; year?: number; sex?: Sex } | undefined {
-  if (dialect === 'pedigeon' && cell.number === undefined) return { ring: cell.text.toUpperCase() };
+  if (dialect === 'pedigeon' && cell.number === undefined)
+    return { ring: cell.text.toUpperCase(), year: statedYear };
   if (isConvertedRing(cell)) return undefined;
-  const { ring, sex } = parseRing(cell.text);
-  return { ...splitYearSuffix(ring.toUpperCase(), currentYear), sex };
+  const { ring, sex } = parseRing(cell.text.toUpperCase());
+  const split = splitYearSuffix(ring, currentYear);
+  const isSuffixPartOfRing = statedYear !== undefined && split.year !== statedYear;
+  return isSuffixPartOfRing ? { ring, year: statedYear, sex } : { ...split, sex };
 }
 
 /** The issuer comes before the letters, whatever the order of their columns. */
@@ -73,15 +77,15 @@ export function parseIdentity(
   defaultYear: number | undefined,
 ): (Ring & { sex?: Sex }) | undefined {
   const ringCell = getCell(row, 'ring');
-  const parsed = parseRingCell(row, ringCell, currentYear);
+  const yearCell = getCell(row, 'year');
+  const statedYear = parseYearCell(row, yearCell, currentYear);
+  const parsed = parseRingCell(row, ringCell, statedYear, currentYear);
   if (!parsed) return row.report('convertedRing', { value: ringCell.text });
   if (!parsed.ring) return row.report('missingRing');
   const ringNumber = [...getRingPrefixes(row), parsed.ring].join(' ');
   if (ringNumber.length > MAX_RING) return row.report('ringTooLong', { limit: MAX_RING });
 
-  const yearCell = getCell(row, 'year');
-  const statedYear = parseYearCell(row, yearCell, currentYear);
-  const ringYear = statedYear ?? parsed.year ?? inferYear(row, ringNumber, currentYear);
+  const ringYear = parsed.year ?? inferYear(row, ringNumber, currentYear);
   if (yearCell.text && !statedYear) {
     if (!ringYear) return row.report('invalidYear', { value: yearCell.text });
     row.report('replacedYear', { value: yearCell.text, year: ringYear });
@@ -106,11 +110,11 @@ export function parseParentReference(
   const cell = ownCell.text ? ownCell : { text: splitParents(getCell(row, 'parents').text)?.[role] ?? '' };
   // Databases write 0 for an unknown parent.
   if (!cell.text || (cell.text === '0' && row.dialect !== 'pedigeon')) return undefined;
-  const parsed = parseRingCell(row, cell, currentYear);
-  if (!parsed) return row.report('convertedParent', { value: cell.text });
-  if (!parsed.ring) return undefined;
   const yearCell = getCell(row, `${role}Year`);
   const statedYear = parseYearCell(row, yearCell, currentYear);
+  const parsed = parseRingCell(row, cell, statedYear, currentYear);
+  if (!parsed) return row.report('convertedParent', { value: cell.text });
+  if (!parsed.ring) return undefined;
   if (yearCell.text && !statedYear) row.report('invalidParentYear', { value: yearCell.text });
-  return { text: cell.text, ring: parsed.ring, year: statedYear ?? parsed.year };
+  return { text: cell.text, ring: parsed.ring, year: parsed.year };
 }

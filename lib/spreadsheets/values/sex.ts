@@ -1,7 +1,7 @@
 import type { Sex } from '@/lib/records';
 
 import { indexKeywords, toKeyword } from '../keywords';
-import type { Cell } from '../sheet';
+import { hasText, type Cell } from '../sheet';
 
 /** The meanings that programs give to bare digits in a sex column. */
 export const SEX_CODINGS = ['cock0Hen1', 'cock1Hen0', 'cock1Hen2'] as const;
@@ -33,11 +33,17 @@ const DIGIT_CODE = /^([0-3])(?:[,.]0)?$/;
 /** A number format can display 0.1 as `0`. */
 const getSexText = (cell: Cell): string => (cell.number === 0.1 ? '0.1' : cell.text);
 
+const parseSpelling = (text: string): Sex | undefined =>
+  COUNT_NOTATIONS.find(([pattern]) => pattern.test(text))?.[1] ?? SEXES_BY_KEYWORD.get(toKeyword(text));
+
 /** Reads every spelling except bare digits. Returns `undefined` for other text. */
 export function parseSexText(text: string): Sex | undefined {
-  return (
-    COUNT_NOTATIONS.find(([pattern]) => pattern.test(text))?.[1] ?? SEXES_BY_KEYWORD.get(toKeyword(text))
-  );
+  const [first, ...others] = text
+    .split(/[\s()]+/)
+    .filter(Boolean)
+    .map(parseSpelling);
+  // Two spellings side by side must agree: `1,0 Täuber`, `Hen (♀)`.
+  return parseSpelling(text) ?? (others.every((other) => other === first) ? first : undefined);
 }
 
 export interface SexColumn {
@@ -52,7 +58,10 @@ export function analyzeSexColumn(cells: readonly Cell[], coding?: SexCoding): Se
   const getCode = (text: string) => DIGIT_CODE.exec(text)?.[1];
   // Excel turns 1,0 into 1, which is a cock wherever 0,1 is a hen.
   const usesCounts = texts.some((text) => /\d/.test(text) && parseSexText(text) === 'hen');
-  const usesCodes = !usesCounts && texts.some((text) => getCode(text) && !parseSexText(text));
+  // A stray digit among words is a fault of its row, and no reason to ask.
+  const hasMostlyCodes = cells.filter(({ text }) => getCode(text)).length >= cells.filter(hasText).length / 2;
+  const usesCodes =
+    !usesCounts && hasMostlyCodes && texts.some((text) => getCode(text) && !parseSexText(text));
   // Beside W for Weibchen, H would be Hahn and not hen.
   const isLetterHAmbiguous = texts.some((text) => /^[wf]\.?$/i.test(text));
 

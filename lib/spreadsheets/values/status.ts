@@ -16,8 +16,8 @@ const STATUSES_BY_KEYWORD = indexKeywords<Status>({
 });
 
 const BOOLEANS_BY_KEYWORD = indexKeywords({
-  true: 'yes, y, true, x, 1, ja, j, wahr',
-  false: 'no, n, false, 0, nein, falsch',
+  true: 'yes, y, true, x, 1, 1.0, ja, j, wahr',
+  false: 'no, n, false, 0, 0.0, nein, falsch',
 });
 
 /** Codes 4 to 6 are breeder, on loan and widow. */
