@@ -27,7 +27,7 @@ interface Selection {
 }
 
 export function CalendarScreen() {
-  const { t } = useWording();
+  const { t, day } = useWording();
   const loft = useLoft();
   const today = useToday();
   // Until the user selects something, the screen follows today, also past midnight.
@@ -42,7 +42,10 @@ export function CalendarScreen() {
   return (
     <Screen
       title={t('calendar.title')}
-      subtitle={t('calendar.entryCount', { count: sumBy(days, ({ entryCount }) => entryCount) })}
+      subtitle={t('calendar.entryCount', {
+        month: day(getFirstDay(month), 'month'),
+        count: sumBy(days, ({ entryCount }) => entryCount),
+      })}
       actions={
         <>
           {selectedDay !== today && <TodayButton onPress={() => setSelection(undefined)} />}

@@ -35,7 +35,7 @@ export function EventForm({ event: { id, date, title = '' }, onSaved }: EventFor
         control={form.control}
         name="title"
         label={t('calendar.event.title')}
-        placeholder={t('calendar.event.example')}
+        hint={t('calendar.event.example')}
       />
       <DateField control={form.control} name="date" label={t('common.date')} />
     </FormSheet>

@@ -1,6 +1,4 @@
 import { range } from 'es-toolkit';
-import Bell from 'lucide-react-native/icons/bell';
-import Clock from 'lucide-react-native/icons/clock';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/banner';
@@ -41,15 +39,12 @@ export function ReminderSettings() {
     <>
       <RowGroup>
         <SwitchRow
-          icon={Bell}
           label={t('reminders.title')}
           detail={formatStatus()}
           on={isEnabled}
           onChange={scheduler.setEnabled}
         />
-        {isEnabled && (
-          <Row icon={Clock} label={t('reminders.time')} detail={formatHour(hour)} onPress={pickHour} />
-        )}
+        {isEnabled && <Row label={t('reminders.time')} detail={formatHour(hour)} onPress={pickHour} />}
       </RowGroup>
       {problem && (
         <Banner tint={isEnabled ? 'danger' : 'info'} text={t(`reminders.problems.${problem}`)}>

@@ -1,6 +1,3 @@
-import Bird from 'lucide-react-native/icons/bird';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-
 import { ReminderSettings } from '@/components/calendar/reminder-settings';
 import { useEdit } from '@/components/editing/use-edit';
 import { StepperField } from '@/components/form/fields';
@@ -58,13 +55,11 @@ export function BreedingSettings() {
     <Section title={t('breedingSettings.title')}>
       <RowGroup>
         <Row
-          icon={CircleDot}
           label={t('broods.ringingDay')}
           detail={t('breedingSettings.ringingDay.value', { count: ringingDay })}
           onPress={() => openForm(<RingingDayForm ringingDay={ringingDay} />)}
         />
         <Row
-          icon={Bird}
           label={t('breedingSettings.youngsters.title')}
           detail={t(`breedingSettings.youngsters.${youngstersBy}.label`)}
           onPress={() => gated(pickYoungsterRule)}

@@ -79,17 +79,21 @@ export function createCalendarLink({ device, store, deviceCalendar, clock, getWo
     await device.set(calendarLinkSetting, updatedLink);
   }
 
-  async function updateEvents(onProgress?: OnProgress) {
+  /** Resolves to the problem that prevents the update, if any. */
+  async function updateEvents(onProgress?: OnProgress): Promise<LinkProblem | undefined> {
     const link = device.get(calendarLinkSetting);
-    // Records that a damaged store could not read would look deleted.
-    if (!link || store.state.getState().damage.length > 0) return;
-    try {
-      const problem = await findAccessProblem(link);
-      if (!problem) await writeChanges(link, onProgress);
-      setProblem(problem);
-    } catch {
-      setProblem('updateFailed');
+    if (!link) {
+      const { problem } = state.getState();
+      return problem === 'permissionDenied' && (await deviceCalendar.isPermitted()) ? undefined : problem;
     }
+    const problem = await findAccessProblem(link);
+    // Records that a damaged store could not read would look deleted.
+    if (!problem && store.state.getState().damage.length === 0) await writeChanges(link, onProgress);
+    return problem;
+  }
+
+  async function updateAndReport(onProgress?: OnProgress) {
+    setProblem(await updateEvents(onProgress).catch((): LinkProblem => 'updateFailed'));
   }
 
   async function removeEvents(link: Link, onProgress?: OnProgress) {
@@ -130,7 +134,7 @@ export function createCalendarLink({ device, store, deviceCalendar, clock, getWo
           exported: {},
           pendingYears: [],
         });
-        await updateEvents(onProgress);
+        await updateAndReport(onProgress);
       }),
 
     /** If `shouldRemoveEvents` and the removal fails, it rejects with a `Refusal` and keeps the link. */
@@ -143,13 +147,6 @@ export function createCalendarLink({ device, store, deviceCalendar, clock, getWo
       }),
 
     /** Updates the linked calendar and `state`. Without a link, it clears a refusal that has been reversed. */
-    refreshLink: () =>
-      runExclusively(async () => {
-        const wasDenied = state.getState().problem === 'permissionDenied';
-        if (wasDenied && (await deviceCalendar.isPermitted())) setProblem(undefined);
-        await updateEvents();
-      }),
+    refreshLink: () => runExclusively(updateAndReport),
   };
 }
-
-export type CalendarLink = ReturnType<typeof createCalendarLink>;

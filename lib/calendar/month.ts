@@ -9,7 +9,7 @@ import type { DaySummary } from './entries';
 /** Such as `2026-05`. */
 export type Month = string;
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 const padNumber = (value: number) => String(value).padStart(2, '0');
 

@@ -6,7 +6,7 @@ import { broodsOfPair, broodsOfSeason, pairsOfBird, youngOfBrood } from '@/lib/l
 import type { Pair } from '@/lib/records';
 import { compareText } from '@/lib/text/compare';
 import type { Day } from '@/lib/time/day';
-import { inSlices, type OnProgress } from '@/lib/time/slices';
+import { inSlices, progressBetween, type OnProgress } from '@/lib/time/slices';
 
 import { buildTally, type Tally } from './tally';
 
@@ -20,13 +20,16 @@ export interface PairSeason {
   tally: Tally;
 }
 
-export const tallyPair = (loft: Loft, pair: Pair, today: Day): Tally =>
-  buildTally(loft, broodsOfPair(loft, pair.id), offspringOfPair(loft, pair), today);
+/** Deferred, so that the tallies of a large loft can run in slices. */
+type TallyJob = () => PairSeason;
+
+/** The share of the progress bar for listing the jobs. */
+const LISTING_SHARE = 0.1;
 
 const getMatesKey = ({ cockId, henId }: Pair) => `${cockId} ${henId}`;
 
-function tallyLivePairs(loft: Loft, livePairs: readonly Pair[], season: number, today: Day): PairSeason[] {
-  return Object.entries(groupBy(livePairs, getMatesKey)).map(([matesKey, pairs]) => {
+function listLivePairJobs(loft: Loft, livePairs: readonly Pair[], season: number, today: Day): TallyJob[] {
+  return Object.entries(groupBy(livePairs, getMatesKey)).map(([matesKey, pairs]) => () => {
     const broods = pairs.flatMap((pair) => broodsOfPairIn(loft, pair, season));
     // Two birds that are paired twice in a season share their offspring without a brood.
     const offspring = new Set(pairs.flatMap((pair) => offspringOfPair(loft, pair, season)));
@@ -35,21 +38,25 @@ function tallyLivePairs(loft: Loft, livePairs: readonly Pair[], season: number, 
   });
 }
 
+function listDeletedPairJobs(loft: Loft, season: number, today: Day): TallyJob[] {
+  const orphanedBroods = broodsOfSeason(loft, season).filter(({ pairId }) => !loft.get('pair', pairId));
+  return Object.entries(groupBy(orphanedBroods, ({ pairId }) => pairId)).map(([matesKey, broods]) => () => {
+    const offspring = broods.flatMap(({ id }) => youngOfBrood(loft, id));
+    return { season, matesKey, pair: undefined, tally: buildTally(loft, broods, offspring, today) };
+  });
+}
+
+export const tallyPair = (loft: Loft, pair: Pair, today: Day): Tally =>
+  buildTally(loft, broodsOfPair(loft, pair.id), offspringOfPair(loft, pair), today);
+
 /** Every season in which the two birds of `pair` were together, latest first. */
 export function tallySeasonsOfMates(loft: Loft, pair: Pair, today: Day): PairSeason[] {
   const pairs = pairsOfBird(loft, pair.cockId).filter((other) => getMatesKey(other) === getMatesKey(pair));
   const records = [...pairs, ...pairs.flatMap(({ id }) => broodsOfPair(loft, id))];
   return uniq(records.map(({ season }) => season))
     .sort((a, b) => b - a)
-    .flatMap((season) => tallyLivePairs(loft, pairs, season, today));
-}
-
-function tallyDeletedPairs(loft: Loft, season: number, today: Day): PairSeason[] {
-  const orphanedBroods = broodsOfSeason(loft, season).filter(({ pairId }) => !loft.get('pair', pairId));
-  return Object.entries(groupBy(orphanedBroods, ({ pairId }) => pairId)).map(([matesKey, broods]) => {
-    const offspring = broods.flatMap(({ id }) => youngOfBrood(loft, id));
-    return { season, matesKey, pair: undefined, tally: buildTally(loft, broods, offspring, today) };
-  });
+    .flatMap((season) => listLivePairJobs(loft, pairs, season, today))
+    .map((runJob) => runJob());
 }
 
 /** Tallies the whole loft in slices, latest season first. After an abort the result is incomplete. */
@@ -58,17 +65,23 @@ export async function computePairSeasons(
   today: Day,
   { onProgress, signal }: { onProgress?: OnProgress; signal?: AbortSignal } = {},
 ): Promise<PairSeason[]> {
-  const pairSeasons: PairSeason[] = [];
+  const jobsBySeason: TallyJob[][] = [];
   await inSlices(
     breedingSeasons(loft),
     (season) => {
-      if (signal?.aborted) return;
-      pairSeasons.push(
-        ...tallyLivePairs(loft, pairsBreedingIn(loft, season), season, today),
-        ...tallyDeletedPairs(loft, season, today),
-      );
+      const livePairJobs = listLivePairJobs(loft, pairsBreedingIn(loft, season), season, today);
+      jobsBySeason.push([...livePairJobs, ...listDeletedPairJobs(loft, season, today)]);
     },
-    onProgress,
+    progressBetween(onProgress, 0, LISTING_SHARE),
+  );
+
+  const pairSeasons: PairSeason[] = [];
+  await inSlices(
+    jobsBySeason.flat(),
+    (runJob) => {
+      if (!signal?.aborted) pairSeasons.push(runJob());
+    },
+    progressBetween(onProgress, LISTING_SHARE, 1),
   );
   return pairSeasons;
 }

@@ -10,7 +10,7 @@ export const GROUPINGS = ['pair', 'cock', 'hen', 'breed'] as const;
 export type Grouping = (typeof GROUPINGS)[number];
 
 /** Group keys that no record id can equal, because they contain a space. */
-export const UNKNOWN_KEY = 'not known';
+const UNKNOWN_KEY = 'not known';
 export const CROSS_KEY = 'mixed breeds';
 
 export interface Group {

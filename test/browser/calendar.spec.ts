@@ -48,12 +48,16 @@ test('an entry opens its brood or show', async ({ phone }) => {
   await expect(phone.role('heading', 'Club show')).toBeVisible();
 });
 
-test('a swipe, the month picker and Today change the month, in German', async ({ phone }) => {
+test('a swipe shows the next month, in the language of the app', async ({ phone }) => {
   await phone.start({ ...octoberLoft, settings: { language: 'de' } });
   await phone.tab('Kalender');
   await swipe(phone.role('radiogroup', 'Tage des Monats'), -150);
   await expect(getEntries(phone, '2026-11-04')).toContainText('Beringungstag: Zelle 4');
-  await phone.press('November 2026', 'Voriges Jahr', 'März 2025');
+});
+
+test('Today returns from a month chosen in the picker', async ({ phone }) => {
+  await phone.start({ ...octoberLoft, settings: { language: 'de' } });
+  await phone.tab('Kalender', 'Oktober 2026', 'Voriges Jahr', 'März 2025');
   await expect(phone.text('Keine Termine in diesem Monat')).toBeVisible();
   await phone.press('Heute');
   await expect(phone.role('radio', 'Montag, 12. Oktober, Heute')).toBeChecked();
