@@ -2,6 +2,7 @@ import type { Config } from 'tailwindcss';
 import defaults from 'tailwindcss/defaultTheme';
 
 import { palettes } from './theme/palette';
+import { getScaledWidths } from './theme/scaled-widths';
 
 // Only text is sized in rem, so a browser's text size acts as a phone's does.
 const inPixels = (scale: object) =>
@@ -11,6 +12,10 @@ const inPixels = (scale: object) =>
       size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
     ]),
   );
+
+const mapToVariables = (tokens: object) =>
+  Object.fromEntries(Object.keys(tokens).map((name) => [name, `var(--${name})`]));
+const scaledWidths = mapToVariables(getScaledWidths(1));
 
 export default {
   content: { relative: true, files: ['./{app,components,context,dev}/**/*.{ts,tsx}'] },
@@ -24,7 +29,7 @@ export default {
       transparent: 'transparent',
       black: '#000000',
       white: '#ffffff',
-      ...Object.fromEntries(Object.keys(palettes.light).map((tone) => [tone, `var(--${tone})`])),
+      ...mapToVariables(palettes.light),
     },
     fontFamily: {
       normal: 'Inter_400Regular',
@@ -34,6 +39,6 @@ export default {
     },
     spacing: inPixels(defaults.spacing),
     borderRadius: inPixels(defaults.borderRadius),
-    extend: { maxWidth: { page: '720px' } },
+    extend: { maxWidth: { page: '720px' }, flexBasis: scaledWidths, minWidth: scaledWidths },
   },
 } satisfies Config;

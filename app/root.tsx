@@ -13,7 +13,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { Button } from '@/components/ui/button';
 import { Busy, EmptyState } from '@/components/ui/states';
-import { AppContext, startApp } from '@/context/app-context';
+import { AppContext, startApp, useApp } from '@/context/app-context';
 import type { Services } from '@/context/services';
 import { ThemeRoot } from '@/context/theme-context';
 import { useAsync } from '@/hooks/use-async';
@@ -48,7 +48,7 @@ function Started() {
   const isOpening = useLoftState(({ phase }) => phase === 'opening');
   const failure = useLoftState((state) => state.failure);
   return (
-    <ThemeRoot choice={useSetting(themeSetting)}>
+    <ThemeRoot choice={useSetting(themeSetting)} fontScaleOverride={useApp().fontScale}>
       {failure ? <CannotOpen failure={failure} /> : isOpening ? <Busy /> : <Shell />}
     </ThemeRoot>
   );

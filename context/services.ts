@@ -33,6 +33,8 @@ export interface Services {
   billing?: Billing;
   cloud?: Cloud;
   receiptCheck?: ReceiptCheck;
+  /** Replaces the system's text size, for a host that does not report it to React Native. */
+  fontScale?: number;
   /** One more screen under More. */
   extraScreen?: { title: string; Screen: ComponentType };
 }

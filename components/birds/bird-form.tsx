@@ -91,14 +91,14 @@ export function BirdForm({ bird = {}, title, save, following, onSaved, onDeleted
           label={t('birds.fields.ringNumber')}
           autoCapitalize="characters"
           autoCorrect={false}
-          className="shrink grow-[4] basis-[10.5rem]"
+          className="shrink grow-[4] basis-scaled-168"
         />
         <TextField
           control={control}
           name="ringYear"
           label={t('birds.fields.ringYear')}
           inputMode="numeric"
-          className="grow basis-[5.5rem]"
+          className="grow basis-scaled-88"
         />
       </View>
       <VarietyField control={control} name="breedId" type="breed" />

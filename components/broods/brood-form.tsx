@@ -77,7 +77,7 @@ export function BroodForm({ brood = {}, onDeleted }: BroodFormProps) {
           label={t('broods.eggs')}
           min={1}
           max={MAX_EGGS}
-          className="grow basis-[8rem]"
+          className="grow basis-scaled-128"
         />
         <StepperField
           control={control}
@@ -85,7 +85,7 @@ export function BroodForm({ brood = {}, onDeleted }: BroodFormProps) {
           label={t('broods.hatched')}
           min={0}
           max={MAX_EGGS}
-          className="grow basis-[8rem]"
+          className="grow basis-scaled-128"
         />
       </View>
       {Boolean(chicks) && (

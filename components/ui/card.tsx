@@ -31,7 +31,7 @@ export function CardHead({
 }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <View className="shrink grow basis-[9rem]">
+      <View className="shrink grow basis-scaled-144">
         <Text variant="strong" className="text-[1.0625rem] leading-[1.5rem]">
           {title}
         </Text>

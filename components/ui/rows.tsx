@@ -6,7 +6,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
 
-import { usePalette } from '@/context/theme-context';
+import { useFontScale, usePalette } from '@/context/theme-context';
 
 import { Card } from './card';
 import { cx } from './cx';
@@ -24,7 +24,11 @@ interface RowContentProps {
   trailing?: ReactNode;
 }
 
+const MAX_FONT_SCALE_WITH_ICON = 1.4;
+
+/** Decoration, so it gives up its width to large text. */
 export function IconTile({ icon }: { icon: LucideIcon }) {
+  if (useFontScale() > MAX_FONT_SCALE_WITH_ICON) return null;
   return (
     <View className="h-10 w-10 items-center justify-center rounded-xl bg-primary-soft">
       <Icon icon={icon} tone="primary" />

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/hooks/use-wording';
 
 import { IconButton } from './button';
-import { Text } from './text';
+import { CappedText } from './capped-text';
 
 interface ScreenProps {
   title: string;
@@ -40,21 +40,13 @@ export function Screen({ title, subtitle, actions, children }: ScreenProps) {
             />
           )}
           <View className="flex-1">
-            <Text
-              variant="title"
-              maxFontSizeMultiplier={1.3}
-              className="web:text-[min(1.5rem,31px)] web:leading-[1.33]"
-            >
+            <CappedText variant="title" fontSize={24} maxScale={1.15}>
               {title}
-            </Text>
+            </CappedText>
             {subtitle ? (
-              <Text
-                variant="muted"
-                maxFontSizeMultiplier={1.5}
-                className="web:text-[min(0.875rem,21px)] web:leading-[1.43]"
-              >
+              <CappedText variant="muted" fontSize={14} maxScale={1.4}>
                 {subtitle}
-              </Text>
+              </CappedText>
             ) : null}
           </View>
           {actions}

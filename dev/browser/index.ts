@@ -26,4 +26,5 @@ export const browserServices: Services = {
   reminders,
   DateInput,
   ReportPreview,
+  fontScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
 };
