@@ -53,14 +53,16 @@ function HiddenGenes({ genes }: { genes: InferredGenes }) {
       {hiddenGenes.map((gene) => (
         <View key={`${gene.locus.id}:${gene.allele}`} testID="hidden-gene" className="gap-0.5 py-3">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Text className="shrink font-semibold">{upperFirst(formatHiddenGene(gene, wording))}</Text>
+            <Text className="max-w-full shrink font-semibold">
+              {upperFirst(formatHiddenGene(gene, wording))}
+            </Text>
             <Badge
               tint={CONFIDENCE_TINTS[gene.level]}
               icon={gene.level === 'sure' ? Check : undefined}
               label={upperFirst(formatConfidence(gene, wording))}
             />
           </View>
-          <Text variant="muted">{formatReason(loft, findReason(genes.graph, gene), wording)}</Text>
+          <Text variant="muted">{formatReason(loft, findReason(genes.getGraph(), gene), wording)}</Text>
         </View>
       ))}
     </RowGroup>

@@ -20,7 +20,7 @@ export function ColourPreview({ phenotype }: { phenotype: Phenotype | undefined 
   return (
     <View className="flex-row items-center gap-3 rounded-xl bg-muted p-3">
       <PhenotypeSwatch phenotype={phenotype} size={52} />
-      <Text variant="strong" aria-live="polite" className="flex-1">
+      <Text variant="strong" aria-live="polite" className="min-w-0 flex-1">
         {phenotype ? formatColour(phenotype, wording) : wording.t('genetics.editor.noGenes')}
       </Text>
     </View>

@@ -17,7 +17,7 @@ export function ParentColumns({ renderParent }: { renderParent(sex: KnownSex): R
   return (
     <View className="flex-row flex-wrap gap-2">
       {KNOWN_SEXES.map((sex) => (
-        <View key={sex} className="shrink grow basis-[8.5rem] gap-2">
+        <View key={sex} className="shrink grow basis-[10rem] gap-2">
           {renderParent(sex)}
         </View>
       ))}
@@ -44,7 +44,9 @@ export function ParentCard({ sex, swatch, title, detail, onPress }: ParentCardPr
       </View>
       {swatch}
       <View>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" className="text-[0.9375rem]">
+          {title}
+        </Text>
         {detail ? <Text variant="muted">{detail}</Text> : null}
       </View>
     </Card>

@@ -5,11 +5,14 @@ import type { Risk } from '@/lib/genetics/risks';
 
 export function RiskBanners({ risks }: { risks: readonly Risk[] }) {
   const wording = useWording();
-  return risks.map(({ id, severity, share }) => (
-    <Banner
-      key={id}
-      tint={severity === 'minor' ? 'info' : 'danger'}
-      text={wording.t(`genetics.risks.${id}`, { percent: formatShare(share, wording) })}
-    />
-  ));
+  return risks.map(({ id, severity, share }) => {
+    const warning = wording.t(`genetics.risks.${id}`, { percent: formatShare(share, wording) });
+    return (
+      <Banner
+        key={id}
+        tint={severity === 'minor' ? 'info' : 'danger'}
+        text={severity === 'lethal' ? `${warning} ${wording.t('genetics.results.survivorsOnly')}` : warning}
+      />
+    );
+  });
 }

@@ -17,7 +17,7 @@ const findHiddenGene = (loft, bird, allele) =>
 const explainGene = (loft, bird, allele) =>
   formatReason(
     loft,
-    findReason(inferGenes(loft, bird).graph, findHiddenGene(loft, bird, allele)),
+    findReason(inferGenes(loft, bird).getGraph(), findHiddenGene(loft, bird, allele)),
     wordingIn('en'),
   );
 const makeChildren = (count, ...parameters: Parameters<typeof makeChild>) =>
@@ -112,6 +112,19 @@ test('a check with a bar child is assumed to carry bar and not barless', () => {
   const loft = loftOf([sire, dam, makeChild(sire, dam, 'blue-bar')]);
   expect(listHiddenGenes(inferGenes(loft, sire))).toMatchObject([{ allele: '+', level: 'assumed' }]);
 });
+
+test.each([
+  ['ash-red-bar', 'sure'],
+  ['blue-bar', undefined],
+])(
+  'an unsexed %s child, sexed by its base colour, has its dam’s dilute at the level %s',
+  (colourId, expected) => {
+    const sire = makeCock('blue-bar');
+    const dam = makeHen('ash-yellow-bar');
+    const child = makeChild(sire, dam, colourId);
+    expect(findHiddenGene(loftOf([sire, dam, child]), child, 'd')?.level).toBe(expected);
+  },
+);
 
 describe('phase', () => {
   test('follows from the dam', () => {

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { isEqual, memoize } from 'es-toolkit';
 
 import type { Loft, View } from '@/lib/loft/loft';
 import type { Bird, ColourVariety } from '@/lib/records';
@@ -6,10 +6,10 @@ import type { Bird, ColourVariety } from '@/lib/records';
 import { normalise, type Distribution } from './distribution';
 import type { Alleles } from './genotype';
 import { getEvidence } from './inference/evidence';
-import { buildFamilyGraph, type FamilyGraph } from './inference/family-graph';
+import { buildFamilyGraph, GENETIC_FIELDS, type FamilyGraph } from './inference/family-graph';
 import { getLocalWeights, propagate } from './inference/propagation';
 import { getStateSpace, isSatisfiable, type Weights } from './inference/states';
-import { weighByLinkage } from './inference/z-linkage';
+import { weighByLinkage, weighBySex } from './inference/z-linkage';
 import { joinLoci, type ParentGenes } from './inheritance';
 import { LOCUS_BY_ID, Z_LOCI, type Locus } from './loci';
 
@@ -17,8 +17,7 @@ import { LOCUS_BY_ID, Z_LOCI, type Locus } from './loci';
 const FAMILY_LIMIT = 32;
 /** Less likely genotypes stay out of predictions, where they would add rows of 0.0 %. */
 const MIN_PREDICTED_PROBABILITY = 0.005;
-const MAX_CACHED_BIRDS = 400;
-const GENETIC_FIELDS = ['sex', 'colourId', 'fatherId', 'motherId', 'genotype'] as const;
+const MAX_CACHED_BIRDS = 2000;
 
 export interface LocusInference {
   /** Every genotype that the records allow, however unlikely. */
@@ -30,7 +29,7 @@ export interface LocusInference {
 export interface BirdGenes extends ParentGenes {
   /** False if neither the bird's colour nor its entered genes give a genotype that fits its sex. */
   isPredictable: boolean;
-  graph: FamilyGraph;
+  getGraph(): FamilyGraph;
   inferLocus(locus: Locus): LocusInference;
 }
 
@@ -38,11 +37,17 @@ const toDistribution = (locus: Locus, weights: Weights) =>
   normalise(getStateSpace(locus).states.map((value, state) => ({ value, probability: weights[state] ?? 0 })));
 
 function createBirdGenes(loft: Loft, bird: Bird): BirdGenes {
-  const graph = buildFamilyGraph(loft, bird, FAMILY_LIMIT);
-  const { subject } = graph;
+  // A graph is far larger than the posteriors and quick to rebuild, so the cache must not keep it alive.
+  let graphReference: WeakRef<FamilyGraph> | undefined;
+  function getGraph(): FamilyGraph {
+    const graph = graphReference?.deref() ?? buildFamilyGraph(loft, bird, FAMILY_LIMIT);
+    graphReference = new WeakRef(graph);
+    return graph;
+  }
 
-  const inferLocus = memoize((locus: Locus): LocusInference => {
-    const localWeights = getLocalWeights(subject, locus, false);
+  const inferSingleLocus = memoize((locus: Locus): LocusInference => {
+    const graph = getGraph();
+    const localWeights = getLocalWeights(graph.subject, locus, false);
     const weights = graph.mutantLoci.has(locus) ? propagate(graph, locus) : localWeights;
     if (isSatisfiable(weights)) return { posterior: toDistribution(locus, weights), hasConflict: false };
     const nearWeights = propagate(buildFamilyGraph(loft, bird, 0), locus);
@@ -51,6 +56,14 @@ function createBirdGenes(loft: Loft, bird: Bird): BirdGenes {
       hasConflict: true,
     };
   });
+  function inferLocus(locus: Locus): LocusInference {
+    const inference = inferSingleLocus(locus);
+    if (!locus.isSexLinked || bird.sex !== 'unknown') return inference;
+    const otherLoci = Z_LOCI.filter((other) => other !== locus).map(
+      (other) => inferSingleLocus(other).posterior,
+    );
+    return { ...inference, posterior: weighBySex(inference.posterior, otherLoci) };
+  }
   const getLocus = memoize((locus: Locus) =>
     normalise(
       inferLocus(locus).posterior.filter(({ probability }) => probability >= MIN_PREDICTED_PROBABILITY),
@@ -59,10 +72,10 @@ function createBirdGenes(loft: Loft, bird: Bird): BirdGenes {
 
   return {
     isPredictable: hasPredictableGenes(loft, bird),
-    graph,
+    getGraph,
     inferLocus,
     getLocus,
-    getZGenotypes: memoize(() => weighByLinkage(joinLoci(Z_LOCI, getLocus), subject)),
+    getZGenotypes: memoize(() => weighByLinkage(joinLoci(Z_LOCI, getLocus), getGraph().subject)),
   };
 }
 
@@ -81,7 +94,7 @@ const genesCache: View<'bird', GenesCache> = {
   type: 'bird',
   build: () => ({ genesByBirdId: new Map() }),
   follow({ genesByBirdId }, before, after) {
-    if (GENETIC_FIELDS.some((field) => before?.[field] !== after?.[field])) genesByBirdId.clear();
+    if (GENETIC_FIELDS.some((field) => !isEqual(before?.[field], after?.[field]))) genesByBirdId.clear();
   },
 };
 

@@ -40,7 +40,7 @@ function getConfidence(posterior: Distribution<Alleles>, matches: (alleles: Alle
 
 /** The alleles that a bird surely or probably has and does not show, likeliest first. */
 export function listHiddenGenes(genes: BirdGenes): HiddenGene[] {
-  const { phenotype = {} } = genes.graph.subject.evidence;
+  const { phenotype = {} } = genes.getGraph().subject.evidence;
   const candidates = LOCI.flatMap((locus) =>
     listHiddenAlleles(phenotype, locus).map((allele) => {
       const isHidden = (alleles: Alleles) =>
@@ -55,7 +55,7 @@ export function listHiddenGenes(genes: BirdGenes): HiddenGene[] {
 
 /** The likeliest genotype of the base colour, the pattern, and each locus that probably has a mutant allele. */
 export function summariseLoci(genes: BirdGenes): LocusSummary[] {
-  const isUnsexed = genes.graph.subject.bird?.sex === 'unknown';
+  const isUnsexed = genes.getGraph().subject.bird?.sex === 'unknown';
   return LOCI.flatMap((locus) => {
     const unordered = genes
       .inferLocus(locus)

@@ -58,3 +58,12 @@ test("the sire's own pedigree can rule a colour out", () => {
     kind: 'impossibleWithRelatives',
   });
 });
+
+test('a bird that is not saved yet gets its hint', () => {
+  const sire = makeCock('blue-bar');
+  const dam = makeHen('ash-red-bar');
+  expect(findColourHint(loftOf([sire, dam]), makeChild(sire, dam, 'blue-bar'))).toEqual({
+    kind: 'sex',
+    sex: 'hen',
+  });
+});

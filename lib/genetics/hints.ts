@@ -1,10 +1,10 @@
 import type { Loft } from '@/lib/loft/loft';
 import { childrenOf } from '@/lib/loft/relations';
-import type { Bird } from '@/lib/records';
+import type { Sex } from '@/lib/records';
 
 import { KNOWN_SEXES, type KnownSex } from './genotype';
 import { getEvidence, type Evidence } from './inference/evidence';
-import { buildFamilyGraph, findParent } from './inference/family-graph';
+import { buildFamilyGraph, findParent, type GeneticRecord } from './inference/family-graph';
 import { propagate } from './inference/propagation';
 import { isSatisfiable, multiplyWeights } from './inference/states';
 import { isPossibleChild, listPossibleMatings, type Trio } from './inference/trio';
@@ -24,13 +24,13 @@ export type ColourHint =
         | 'entriesImpossible';
     };
 
-function getTrio(loft: Loft, bird: Bird, child: Evidence): Trio {
+function getTrio(loft: Loft, bird: GeneticRecord, child: Evidence): Trio {
   const getParentEvidence = (sex: KnownSex) => getEvidence(loft, findParent(loft, bird, sex) ?? { sex });
   return { sire: getParentEvidence('cock'), dam: getParentEvidence('hen'), child };
 }
 
 /** Returns a test of evidence against what the bird's parents can give, as their other relatives reveal them. */
-function createInheritanceTest(loft: Loft, bird: Bird): (child: Evidence) => boolean {
+function createInheritanceTest(loft: Loft, bird: GeneticRecord): (child: Evidence) => boolean {
   const graph = buildFamilyGraph(
     loft,
     { ...bird, sex: 'unknown', colourId: undefined, genotype: undefined },
@@ -47,8 +47,8 @@ function createInheritanceTest(loft: Loft, bird: Bird): (child: Evidence) => boo
     );
 }
 
-function findInheritanceHint(loft: Loft, bird: Bird): ColourHint | undefined {
-  const getColourEvidence = (sex: Bird['sex']) => getEvidence(loft, { colourId: bird.colourId, sex });
+function findInheritanceHint(loft: Loft, bird: GeneticRecord): ColourHint | undefined {
+  const getColourEvidence = (sex: Sex) => getEvidence(loft, { colourId: bird.colourId, sex });
   const recorded = getTrio(loft, bird, getColourEvidence(bird.sex));
   const { phenotype } = recorded.child;
   if (!phenotype) return undefined;
@@ -69,7 +69,7 @@ function findInheritanceHint(loft: Loft, bird: Bird): ColourHint | undefined {
 }
 
 /** What to point out about a bird's colour and entered genes. No hint ever blocks a record. */
-export function findColourHint(loft: Loft, bird: Bird): ColourHint | undefined {
+export function findColourHint(loft: Loft, bird: GeneticRecord): ColourHint | undefined {
   const inheritanceHint = findInheritanceHint(loft, bird);
   if (inheritanceHint) return inheritanceHint;
   const evidence = getEvidence(loft, bird);

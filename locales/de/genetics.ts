@@ -2,7 +2,7 @@ import type * as en from '../en/genetics';
 
 export const genetics: typeof en.genetics = {
   title: 'Genetik',
-  modes: { label: 'Eltern wählen', colour: 'Nach Farbe', gene: 'Nach Gen', birds: 'Meine Tauben' },
+  modes: { label: 'Eltern wählen', colour: 'Nach Farbe', gene: 'Nach Gen', birds: 'Meine Tiere' },
   parent: { cock: 'Vater', hen: 'Mutter' },
   young: { cock: 'Junge Täuber', hen: 'Junge Täubinnen' },
   chooseColour: 'Farbe wählen',
@@ -55,6 +55,7 @@ export const genetics: typeof en.genetics = {
       'Es ist nicht sicher, welche geschlechtsgebundenen Gene des Vaters auf demselben Chromosom liegen. Die Zahlen sind deshalb gemittelt.',
     approximate:
       'Die Zahlen sind Näherungen: Zeichnung, Ausbreitungsfaktor und Rezessiv Opal sind gekoppelt, und wie eng, ist nicht bekannt.',
+    survivorsOnly: 'Die Prozente gelten für die Jungen, die überleben.',
     perEgg: 'Die Prozente sind Chancen je Ei, keine Anteile je Nest.',
     fromRecords:
       'Berechnet aus den Farben dieser Tiere und ihrer Verwandten. Gene, auf die Ihr Zuchtbuch keinen Hinweis gibt, gelten als nicht vorhanden.',
@@ -63,7 +64,7 @@ export const genetics: typeof en.genetics = {
   },
   risks: {
     doubleOpal:
-      '{{percent}} der Jungen sind reinerbig für Dominant Opal und sterben im Ei oder kurz danach. Die Farben unten gelten für die übrigen. Wählen Sie einen Partner ohne Dominant Opal.',
+      '{{percent}} der Jungen sind reinerbig für Dominant Opal und sterben im Ei oder kurz danach. Wählen Sie einen Partner ohne Dominant Opal.',
     doubleAlmond:
       '{{percent}} der jungen Täuber sind reinerbige Stipper. Sie haben schwere Augenschäden und verenden oft früh. Wählen Sie einen Partner ohne Stipper.',
     albino:

@@ -45,6 +45,7 @@ export const genetics = {
       'It is not sure which of the sire’s sex-linked genes share a chromosome, so the figures average the possibilities.',
     approximate:
       'These figures are approximate: pattern, spread and recessive opal are linked, and it is not known how closely.',
+    survivorsOnly: 'The percentages are those of the young that survive.',
     perEgg: 'Percentages are chances per egg, not quotas per nest.',
     fromRecords:
       'Worked out from the colours of these birds and their relatives. Genes of which your records give no sign are taken to be absent.',
@@ -53,7 +54,7 @@ export const genetics = {
   },
   risks: {
     doubleOpal:
-      '{{percent}} of the young get dominant opal twice and die in the egg or soon after. The colours below are those of the survivors. Choose a mate without dominant opal.',
+      '{{percent}} of the young get dominant opal twice and die in the egg or soon after. Choose a mate without dominant opal.',
     doubleAlmond:
       '{{percent}} of the young cocks get almond twice. They have severe eye defects and often die early. Choose a mate without almond.',
     albino:

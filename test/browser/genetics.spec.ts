@@ -6,6 +6,13 @@ const getColourLines = (phone, sex) =>
   phone.inFront(phone.page.getByTestId(`young-${sex}`).getByTestId('colour-line'));
 const getHiddenGenes = (phone) => phone.page.getByTestId('hidden-gene');
 
+/** Matches the whole name, since many colour names contain another. */
+async function pickColour(phone, parent, name) {
+  await phone.picker(parent).tap();
+  await phone.role('dialog', parent).getByRole('searchbox').fill(name);
+  await phone.choose(name);
+}
+
 async function typeGenes(phone, parent, notation) {
   await phone.picker(parent).tap();
   await phone.fill({ 'Gene symbols': notation });
@@ -17,8 +24,8 @@ test('acceptance 8: a pure blue cock and an ash-red hen give ash-red cocks and b
 }) => {
   await phone.start({ access: 'none' });
   await phone.tab('More', 'Genetics');
-  await phone.pick('Sire', 'Blue bar');
-  await phone.pick('Dam', 'Ash-red bar');
+  await pickColour(phone, 'Sire', 'Blue bar');
+  await pickColour(phone, 'Dam', 'Ash-red bar');
   await expect(getColourLines(phone, 'cock')).toHaveText([/^Ash-red bar100\.0\s%all carry blue/]);
   await expect(getColourLines(phone, 'hen')).toHaveText([/^Blue bar100\.0\s%$/]);
   await expect(phone.text('You can sex these young by colour in the nest.')).toBeVisible();
@@ -27,8 +34,8 @@ test('acceptance 8: a pure blue cock and an ash-red hen give ash-red cocks and b
 test('a hidden gene of the sire shows in his daughters', async ({ phone }) => {
   await phone.start({ settings: { language: 'de' } });
   await phone.tab('Mehr', 'Genetik');
-  await phone.pick('Vater', 'Blaugehämmert');
-  await phone.pick('Mutter', 'Blaugehämmert');
+  await pickColour(phone, 'Vater', 'Blaugehämmert');
+  await pickColour(phone, 'Mutter', 'Blaugehämmert');
   await phone.press('Verdeckte Gene des Vaters');
   await phone.role('checkbox', 'Spalterbig für verdünnt').tap();
   await phone.press('Fertig');
@@ -41,8 +48,8 @@ test('a hidden gene of the sire shows in his daughters', async ({ phone }) => {
 test('an ambiguous colour is predicted only once its cause is chosen', async ({ phone }) => {
   await phone.start({ records: [makeHen('white')] });
   await phone.tab('More', 'Genetics');
-  await phone.pick('Sire', 'Blue bar');
-  await phone.pick('Dam', 'White');
+  await pickColour(phone, 'Sire', 'Blue bar');
+  await pickColour(phone, 'Dam', 'White');
   await expect(phone.text('“White” has several causes')).toBeVisible();
   await expect(getColourLines(phone, 'hen')).toHaveCount(0);
   await phone.press('Recessive white');

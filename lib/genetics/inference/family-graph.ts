@@ -2,19 +2,23 @@ import { minBy, sumBy } from 'es-toolkit';
 
 import type { Loft } from '@/lib/loft/loft';
 import { childrenOf } from '@/lib/loft/relations';
-import type { Bird } from '@/lib/records';
+import type { Bird, Sex } from '@/lib/records';
 
 import type { Genotype, KnownSex } from '../genotype';
 import type { Locus } from '../loci';
 import { getEvidence, type Evidence } from './evidence';
 import { isPossibleChild } from './trio';
 
+export const GENETIC_FIELDS = ['sex', 'colourId', 'fatherId', 'motherId', 'genotype'] as const;
 /** Ancestors tell most about a bird, so the search reaches them first. */
 const DISTANCE = { parent: 2, child: 5, sibling: 7, mate: 7 };
 
+/** The fields of a saved or unsaved bird that inference reads. */
+export type GeneticRecord = Pick<Bird, 'id' | (typeof GENETIC_FIELDS)[number]>;
+
 export interface Member {
   /** Undefined for a parent that is not on record. */
-  bird: Bird | undefined;
+  bird: GeneticRecord | undefined;
   evidence: Evidence;
   /** Its own assumed genotype, or else that of the relative through which the search reached it. */
   assumed: Genotype;
@@ -40,7 +44,7 @@ export interface FamilyGraph {
 }
 
 /** A link to a deleted bird, to the bird itself or to one of another sex counts as missing. */
-export function findParent(loft: Loft, bird: Bird, sex: KnownSex): Bird | undefined {
+export function findParent(loft: Loft, bird: GeneticRecord, sex: KnownSex): GeneticRecord | undefined {
   const parent = loft.get('bird', sex === 'cock' ? bird.fatherId : bird.motherId);
   return parent?.sex === sex && parent.id !== bird.id ? parent : undefined;
 }
@@ -49,14 +53,14 @@ export function findParent(loft: Loft, bird: Bird, sex: KnownSex): Bird | undefi
  * The families around `bird`: all of its own, then those of its nearest relatives up to about
  * `familyLimit`. A child whose parents cannot give its colour is left out of their family.
  */
-export function buildFamilyGraph(loft: Loft, bird: Bird, familyLimit: number): FamilyGraph {
+export function buildFamilyGraph(loft: Loft, bird: GeneticRecord, familyLimit: number): FamilyGraph {
   const members = new Map<string, Member>();
   const families: Family[] = [];
   const visitedChildIds = new Set<string>();
   const expanded = new Set<Member>();
   const frontier = new Map<Member, number>();
 
-  function getMember(record: Bird | undefined, sex: Bird['sex'], fallback: Genotype): Member {
+  function getMember(record: GeneticRecord | undefined, sex: Sex, fallback: Genotype): Member {
     const known = record && members.get(record.id);
     if (known) return known;
     const evidence = getEvidence(loft, record ?? { sex });
@@ -65,7 +69,7 @@ export function buildFamilyGraph(loft: Loft, bird: Bird, familyLimit: number): F
     return member;
   }
 
-  function addBirthFamily(child: Bird, fallback: Genotype) {
+  function addBirthFamily(child: GeneticRecord, fallback: Genotype) {
     if (visitedChildIds.has(child.id)) return;
     const father = findParent(loft, child, 'cock');
     const mother = findParent(loft, child, 'hen');

@@ -1,11 +1,11 @@
 import { mean, sumBy } from 'es-toolkit';
 
-import { normalise, type Distribution } from '../distribution';
-import { hasPhase, type Genotype } from '../genotype';
+import { getProbability, normalise, type Distribution } from '../distribution';
+import { hasPhase, type Alleles, type Genotype } from '../genotype';
 import { recombine } from '../inheritance';
 import { Z_LOCI, type Locus } from '../loci';
 import type { Member } from './family-graph';
-import { getStateSpace } from './states';
+import { getStateSpace, multiply } from './states';
 
 /** The alleles at `locus` that `child` can have from its sire. */
 function listPaternalAlleles(child: Member, dam: Member, locus: Locus): Set<string | undefined> {
@@ -55,4 +55,19 @@ export function weighByLinkage(genotypes: Distribution<Genotype>, cock: Member):
       probability: probability * Math.exp(logRatio - maximum),
     })),
   );
+}
+
+/** Reweights one Z locus of an unsexed bird by what its other Z loci say about its number of Z chromosomes. */
+export function weighBySex(
+  posterior: Distribution<Alleles>,
+  otherLoci: readonly Distribution<Alleles>[],
+): Distribution<Alleles> {
+  const weighted = posterior.map(({ value, probability }) => {
+    const likelihoods = otherLoci.map((other) =>
+      getProbability(other, ({ length }) => length === value.length),
+    );
+    return { value, probability: likelihoods.reduce(multiply, probability) };
+  });
+  const isContradictory = weighted.every(({ probability }) => probability === 0);
+  return isContradictory ? posterior : normalise(weighted);
 }

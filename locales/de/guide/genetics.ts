@@ -10,7 +10,7 @@ export const geneticsPages: typeof en.geneticsPages = {
       'Wählen Sie unter „Nach Farbe“ den Farbenschlag von Vater und Mutter.',
       'Trägt ein Elterntier etwas, das es nicht zeigt, tippen Sie auf „Verdeckte Gene“ und haken Sie es an.',
       'Um jedes Gen selbst festzulegen, wählen Sie „Nach Gen“ und tippen Sie auf ein Elterntier.',
-      'Für zwei eigene Tiere mit allem, was ihre Verwandten verraten, wählen Sie „Meine Tauben“.',
+      'Für zwei eigene Tiere mit allem, was ihre Verwandten verraten, wählen Sie „Meine Tiere“.',
     ],
     notes: [
       'Die Prozente sind Chancen je Ei. Ein einzelnes Nest kann ganz anders ausfallen.',
