@@ -1,4 +1,4 @@
-import { createLazyServices } from '@/services/firebase';
+import { createLazyServices } from '@/services/firebase/lazy-services';
 
 export const createEmulatedFirebase = () =>
   createLazyServices(async () => (await import('./firebase-client')).createDevClient());

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { KeepAllButton, MergeAllButton } from '@/components/sync/bulk-actions';
+import { DanglingCard } from '@/components/sync/dangling-card';
 import { DuplicateCard } from '@/components/sync/duplicate-card';
 import { LoopCard } from '@/components/sync/loop-card';
 import { OverwrittenCard } from '@/components/sync/overwritten-card';
@@ -19,6 +20,8 @@ function renderProblem(problem: Problem) {
       return <LoopCard links={problem.links} />;
     case 'overwritten':
       return <OverwrittenCard {...problem.edit} />;
+    case 'dangling':
+      return <DanglingCard references={problem.references} />;
     case 'duplicate':
       return <DuplicateCard pair={problem.pair} />;
   }

@@ -19,7 +19,9 @@ export function MergeAllButton({ pairs }: { pairs: readonly DuplicatePair[] }) {
     });
     if (!isConfirmed) return;
     const done = t('sync.duplicate.done', { count: pairs.length });
-    await withProgress(label, (onProgress) => commit(mergeDuplicates(pairs), { done, onProgress }));
+    await withProgress(label, (onProgress) =>
+      commit(mergeDuplicates(pairs), { done, onProgress, isRepair: true }),
+    );
   }
 
   return <Button label={label} onPress={() => gated(confirmMerge)} />;

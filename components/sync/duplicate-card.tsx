@@ -42,7 +42,7 @@ export function DuplicateCard({ pair }: { pair: DuplicatePair }) {
         alternative={describeVersion(pair.duplicate)}
         submitLabel={t('sync.duplicate.merge')}
         onSubmit={async (fields, onRefusal) =>
-          Boolean(await commit(mergeDuplicates([pair], fields), { done, onRefusal }))
+          Boolean(await commit(mergeDuplicates([pair], fields), { done, onRefusal, isRepair: true }))
         }
       />,
     );

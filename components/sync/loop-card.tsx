@@ -26,7 +26,9 @@ export function LoopCard({ links }: { links: readonly ParentLink[] }) {
               variant="soft"
               label={label}
               spoken={`${label}: ${statement}`}
-              onPress={() => commit(removeParentLink(link), { done: t('sync.loop.done', rings) })}
+              onPress={() =>
+                commit(removeParentLink(link), { done: t('sync.loop.done', rings), isRepair: true })
+              }
             />
           </View>
         );

@@ -12,9 +12,9 @@ const makeDuplicates = (originalFields = {}, duplicateFields = {}, ring = 'A 1')
 });
 
 async function mergeInLoft(pairs, { otherRecords = [], fieldsFromDuplicate = [] } = {}) {
-  const { store, loft, run } = await openTestLoft();
+  const { store, loft } = await openTestLoft();
   await store.receive(() => ({ records: [...pairs.flatMap(Object.values), ...otherRecords] }));
-  const saved = await run(mergeDuplicates(pairs, fieldsFromDuplicate));
+  const saved = await store.commit(mergeDuplicates(pairs, fieldsFromDuplicate), { isRepair: true });
   return { store, loft, saved, mergedBird: loft.get('bird', pairs[0].original.id) };
 }
 
@@ -87,6 +87,12 @@ test('a merge that would make a hen a father is refused', async () => {
 test('notes that are too long together are refused, not truncated', async () => {
   const merging = mergeInLoft([makeDuplicates({ notes: 'a'.repeat(MAX_NOTES) }, { notes: 'b' })]);
   await expect(merging).rejects.toMatchObject({ key: 'sync.duplicate.notesTooLong' });
+});
+
+test('undo restores both birds', async () => {
+  const { store, loft, saved } = await mergeInLoft([makeDuplicates()]);
+  await store.undo(saved);
+  expect(loft.all('bird')).toHaveLength(2);
 });
 
 test('the surviving bird does not depend on the order of arrival', () => {

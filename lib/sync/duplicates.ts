@@ -33,6 +33,12 @@ export const listEntries = (loft: Loft, birdId: string): StoredRecord[] => [
   ...resultsOfBird(loft, birdId),
 ];
 
+const listReferringRecords = (loft: Loft, birdId: string): StoredRecord[] => [
+  ...childrenOf(loft, birdId),
+  ...pairsOfBird(loft, birdId),
+  ...listEntries(loft, birdId),
+];
+
 /** `undefined` for an empty field. References compare by ring or name, since their targets may be duplicates too. */
 function getComparableValue(loft: Loft, bird: Bird, field: string): unknown {
   switch (field) {
@@ -103,7 +109,7 @@ export const mergeDuplicates =
     const replacementIds = new Map(pairs.map(({ original, duplicate }) => [duplicate.id, original.id]));
     const changes = new Map<string, StoredRecord>();
     for (const id of replacementIds.keys()) {
-      for (const record of [...childrenOf(loft, id), ...pairsOfBird(loft, id), ...listEntries(loft, id)]) {
+      for (const record of listReferringRecords(loft, id)) {
         changes.set(record.id, redirectReferences(record, replacementIds));
       }
     }
@@ -116,7 +122,34 @@ export const mergeDuplicates =
         originalId,
         redirectReferences(combineBirds(loft, pair, fieldsFromDuplicate), replacementIds),
       );
-      changes.set(duplicateId, removed(pair.duplicate));
+      changes.set(duplicateId, removed({ ...pair.duplicate, mergedIntoId: originalId }));
     }
     return [...changes.values()];
   };
+
+/** The id of the bird that a deleted duplicate was merged into. */
+export function getMergeTargetId(record: StoredRecord | undefined): string | undefined {
+  const targetId = record?.deleted && getField(record, 'mergedIntoId');
+  return typeof targetId === 'string' ? targetId : undefined;
+}
+
+/** Records that another device attached to a duplicate before it learnt of the merge. */
+export interface DanglingReferences {
+  duplicateId: string;
+  target: Bird;
+  records: StoredRecord[];
+}
+
+export function findDanglingReferences(loft: Loft, duplicateId: string): DanglingReferences | undefined {
+  const records = listReferringRecords(loft, duplicateId);
+  if (records.length === 0) return undefined;
+  const target = loft.get('bird', getMergeTargetId(loft.stored(duplicateId)));
+  return target && { duplicateId, target, records };
+}
+
+export const repairDanglingReferences =
+  ({ duplicateId, target }: DanglingReferences): Action =>
+  (loft) =>
+    listReferringRecords(loft, duplicateId).map((record) =>
+      redirectReferences(record, new Map([[duplicateId, target.id]])),
+    );

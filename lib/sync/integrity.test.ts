@@ -7,6 +7,7 @@ import { createSyncedPair } from '@/test/cloud/support/test-network';
 import { makeBird } from '@/test/support/test-loft';
 
 import { findAncestryLoops, listLoopLinks, removeParentLink } from './ancestry-loops';
+import { mergeDuplicates, repairDanglingReferences } from './duplicates';
 
 async function createMutualFathers() {
   const [a, b] = ['A', 'B'].map((ring) => makeBird(ring, { sex: 'cock' }));
@@ -37,6 +38,20 @@ test('a ring entered on two devices is listed as a duplicate', async () => {
   await tablet.saveRecords([makeBird('de-qa-17')]);
   await network.reconnectDevices(tablet, phone);
   expect(phone.listProblems()).toMatchObject([{ kind: 'duplicate' }]);
+});
+
+test('a youngster that was given a duplicate as its father during the merge can be moved', async () => {
+  const { network, phone, tablet } = await createSyncedPair();
+  for (const device of [phone, tablet]) await device.saveRecords([makeBird('A 1', { sex: 'cock' })]);
+  await network.reconnectDevices(phone, tablet, phone);
+  const { pair } = phone.listProblems()[0];
+  const youngster = makeBird('B 1', { fatherId: pair.duplicate.id });
+  await phone.store.commit(mergeDuplicates([pair]));
+  await tablet.saveRecords([youngster]);
+  await network.reconnectDevices(phone, tablet);
+
+  await tablet.store.commit(repairDanglingReferences(tablet.listProblems()[0].references));
+  expect(tablet.loft.get('bird', youngster.id).fatherId).toBe(pair.original.id);
 });
 
 test('a loop is reported exactly when a bird descends from itself, and every reported loop exists', async () => {

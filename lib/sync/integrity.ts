@@ -11,6 +11,7 @@ import { isOfType } from '@/lib/records';
 import { inSlices } from '@/lib/time/slices';
 
 import { findAncestryLoops } from './ancestry-loops';
+import { getMergeTargetId } from './duplicates';
 import type { StartTimer } from './scheduler';
 
 const SCAN_DEBOUNCE_MS = 1000;
@@ -21,16 +22,22 @@ const CHECKED_FIELDS = ['deleted', 'ringNumber', 'ringYear', 'fatherId', 'mother
 /** The result of the latest scan. An entry may have been fixed since, so validate it before showing it. */
 export interface IntegrityReport {
   duplicateRingKeys: readonly string[];
+  /** Duplicates that were deleted by a merge. */
+  mergedBirdIds: readonly string[];
   /** Bird ids, each followed by one of its parents; the first is a parent of the last. */
   ancestryLoops: readonly (readonly string[])[];
 }
 
-export async function scanIntegrity(loft: Loft): Promise<IntegrityReport> {
+async function scanIntegrity(loft: Loft): Promise<IntegrityReport> {
   const duplicateRingKeys: string[] = [];
   await inSlices(birdsByRingKey.keys(loft), (key) => {
     if (birdsByRingKey(loft, key).length > 1) duplicateRingKeys.push(key);
   });
-  return { duplicateRingKeys, ancestryLoops: await findAncestryLoops(loft) };
+  const mergedBirdIds = loft
+    .everything()
+    .filter(getMergeTargetId)
+    .map(({ id }) => id);
+  return { duplicateRingKeys, mergedBirdIds, ancestryLoops: await findAncestryLoops(loft) };
 }
 
 /** The id of a bird whose ring, parents or existence changed. */
@@ -42,16 +49,20 @@ function getRelinkedBirdId({ before, after }: Revision): string | undefined {
   return record?.recordType === 'bird' ? record.id : undefined;
 }
 
-function violatesIntegrity(loft: Loft, birdId: string): boolean {
+function belongsInReport(loft: Loft, birdId: string): boolean {
   const bird = loft.get('bird', birdId);
-  if (!bird) return false;
+  if (!bird) return getMergeTargetId(loft.stored(birdId)) !== undefined;
   const isInLoop = childrenOf(loft, birdId).length > 0 && descendsFrom(loft, bird, birdId);
   return isInLoop || birdsWithRing(loft, bird).length > 1;
 }
 
 /** Finds duplicate rings and ancestry loops, which only a merge from sync or from a file can create. */
 export function createIntegrityMonitor(store: LoftStore, startTimer: StartTimer) {
-  const state = createStore<IntegrityReport>(() => ({ duplicateRingKeys: [], ancestryLoops: [] }));
+  const state = createStore<IntegrityReport>(() => ({
+    duplicateRingKeys: [],
+    mergedBirdIds: [],
+    ancestryLoops: [],
+  }));
   let cancelTimer: (() => void) | undefined;
   let latestScanId = 0;
 
@@ -68,7 +79,7 @@ export function createIntegrityMonitor(store: LoftStore, startTimer: StartTimer)
     if (birdIds.length === 0) return false;
     // Breaking one loop can expose another that shares a bird with it.
     if (birdIds.length > MAX_CHECKED_BIRDS || state.getState().ancestryLoops.length > 0) return true;
-    return birdIds.some((id) => violatesIntegrity(loft, id));
+    return birdIds.some((id) => belongsInReport(loft, id));
   }
 
   return {

@@ -3,7 +3,12 @@ import type { StoredRecord } from '@/lib/records';
 
 import { listLoopLinks, type ParentLink } from './ancestry-loops';
 import { listOverwrittenGroups } from './conflicts';
-import { findDuplicatePair, type DuplicatePair } from './duplicates';
+import {
+  findDanglingReferences,
+  findDuplicatePair,
+  type DanglingReferences,
+  type DuplicatePair,
+} from './duplicates';
 import type { IntegrityReport } from './integrity';
 import type { Conflict } from './ledgers';
 
@@ -17,6 +22,7 @@ export type Problem = { key: string } & (
   | { kind: 'loop'; links: ParentLink[] }
   | { kind: 'overwritten'; edit: OverwrittenEdit }
   | { kind: 'duplicate'; pair: DuplicatePair }
+  | { kind: 'dangling'; references: DanglingReferences }
 );
 
 /** What the user still has to settle. Entries that have been fixed in any way are left out. */
@@ -36,6 +42,10 @@ export function listProblems(loft: Loft, report: IntegrityReport, conflicts: rea
   for (const key of report.duplicateRingKeys) {
     const pair = findDuplicatePair(loft, key);
     if (pair) problems.push({ kind: 'duplicate', key, pair });
+  }
+  for (const key of report.mergedBirdIds) {
+    const references = findDanglingReferences(loft, key);
+    if (references) problems.push({ kind: 'dangling', key, references });
   }
   return problems;
 }

@@ -122,6 +122,11 @@ export const sync: typeof en.sync = {
     keepAllBody: 'Die {{count}} überschriebenen Fassungen werden endgültig verworfen.',
     discardAll: 'Verwerfen',
   },
+  changedMeanwhile: {
+    title: 'Auf einem anderen Gerät geändert',
+    body: 'Während Ihrer Eingabe hat ein anderes Gerät eine derselben Angaben geändert. Das Speichern ersetzt jene Änderung durch Ihre.',
+    agree: 'Meine Fassung speichern',
+  },
   duplicate: {
     badge: 'Ring doppelt',
     text: 'Ist es dieselbe Taube, vereinen Sie beide. Sonst öffnen Sie eine und berichtigen ihren Ring.',
@@ -137,6 +142,14 @@ export const sync: typeof en.sync = {
     mergeAllBody:
       'Diese Tauben sind doppelt erfasst, und ihre Angaben widersprechen sich nicht. Jede behält die Jungen, Paare, Einträge und Notizen von beiden.',
     notesTooLong: 'Die Notizen der beiden Tauben {{ring}} sind zusammen zu lang. Kürzen Sie sie zuerst.',
+  },
+  dangling: {
+    text_one:
+      'Diese Taube war doppelt erfasst. Ein anderes Gerät hat der inzwischen entfernten noch ein Jungtier, ein Paar oder einen Eintrag zugeordnet.',
+    text_other:
+      'Diese Taube war doppelt erfasst. Ein anderes Gerät hat der inzwischen entfernten noch {{count}} Junge, Paare oder Einträge zugeordnet.',
+    repair: 'Dieser Taube zuordnen',
+    done: '{{ring}} zugeordnet',
   },
   loop: {
     title: 'Schleife in der Abstammung',
@@ -224,6 +237,7 @@ export const sync: typeof en.sync = {
     localUri: 'Datei',
     lostEggs: 'Verlorene Eier',
     marked: 'Markiert',
+    mergedIntoId: 'Vereint mit',
     motherId: 'Mutter',
     name: 'Name',
     nestBoxId: 'Nistzelle',

@@ -115,6 +115,11 @@ export const sync = {
     keepAllBody: 'The {{count}} overwritten versions are discarded for good.',
     discardAll: 'Discard them',
   },
+  changedMeanwhile: {
+    title: 'Changed on another device',
+    body: 'While you were typing, another device changed one of the same details. Saving replaces that change with yours.',
+    agree: 'Save my version',
+  },
   duplicate: {
     badge: 'Duplicate ring',
     text: 'If this is one bird, merge the two. If not, open one and correct its ring.',
@@ -130,6 +135,14 @@ export const sync = {
     mergeAllBody:
       'These birds are recorded twice, and their details do not contradict each other. Each keeps the young, pairs, entries and notes of both.',
     notesTooLong: 'Together, the notes of the two birds {{ring}} are too long. Shorten them first.',
+  },
+  dangling: {
+    text_one:
+      'While this bird was being merged, another device added a youngster, pair or entry to its duplicate.',
+    text_other:
+      'While this bird was being merged, another device added {{count}} young, pairs or entries to its duplicate.',
+    repair: 'Move to this bird',
+    done: 'Moved to {{ring}}',
   },
   loop: {
     title: 'Loop in the pedigree',
@@ -217,6 +230,7 @@ export const sync = {
     localUri: 'File',
     lostEggs: 'Lost eggs',
     marked: 'Marked',
+    mergedIntoId: 'Merged into',
     motherId: 'Mother',
     name: 'Name',
     nestBoxId: 'Nest box',
