@@ -1,4 +1,3 @@
-import History from 'lucide-react-native/icons/history';
 import { useCallback } from 'react';
 
 import { Banner } from '@/components/ui/banner';
@@ -35,7 +34,6 @@ export function SnapshotList({ onSelect }: { onSelect(snapshot: Snapshot): unkno
       {snapshots.map((snapshot) => (
         <Row
           key={snapshot.source.name}
-          icon={History}
           label={moment(snapshot.createdAt.toISOString())}
           detail={dotted(
             t(`transfer.snapshots.kinds.${snapshot.kind}`),

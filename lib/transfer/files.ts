@@ -25,6 +25,6 @@ export interface Files {
 
 const MAX_STEM = 100;
 
-/** A name that every file system takes, whatever the user typed into its parts. */
+/** Builds a name that is valid on every file system and in an unescaped `file:` URI, from any `parts`. */
 export const fileName = (parts: string[], extension: string): string =>
-  `${sanitize(['Pedigeon', ...parts].join(' ').slice(0, MAX_STEM), { replacement: '-' }).replace(/[\s%#]+/g, '-')}.${extension}`;
+  `${sanitize(['Pedigeon', ...parts].join(' ').slice(0, MAX_STEM), { replacement: '-' }).replace(/[^\p{L}\p{N}().,_-]+/gu, '-')}.${extension}`;

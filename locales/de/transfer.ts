@@ -23,7 +23,7 @@ export const transfer: typeof en.transfer = {
       'Sicherung erstellt. {{count}} Fotos fehlen darin, weil sie auf einem anderen Gerät liegen.',
   },
   import: {
-    label: 'JSON oder Sicherung importieren',
+    label: 'JSON oder Sicherung einlesen',
     detail: 'Zeigt zuerst eine Vorschau',
     title: 'Import',
     reading: 'Datei wird geprüft …',
@@ -94,7 +94,7 @@ export const transfer: typeof en.transfer = {
     intro:
       'Ein Teil des Speichers auf diesem Gerät ist beschädigt. Wählen Sie den neuesten Stand, um Fehlendes zurückzuholen. Ihre neueren Änderungen bleiben.',
     note: 'Die Reparatur ist kostenlos. Mit Cloud-Sync wird außerdem alles neu aus der Cloud geladen.',
-    fromFile: 'Sicherung oder Export verwenden',
+    fromFile: 'Sicherung verwenden',
     skip: 'Ohne Reparatur fortfahren',
     skipTitle: 'Ohne Reparatur fortfahren?',
     skipText:

@@ -70,7 +70,7 @@ test('deleting the last photo closes the viewer, and Undo brings the photo back'
 
 test('correcting the date changes the age in the photo', async ({ phone }) => {
   const viewer = await openViewerFromList(phone);
-  await phone.press('Date');
+  await phone.press('Date of the photo');
   await phone.fill({ 'Taken on': '2026-05-21' });
   await phone.press('Save');
   await expect(viewer).toContainText('Age 20 d');

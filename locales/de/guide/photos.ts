@@ -11,7 +11,7 @@ export const photosPages: typeof en.photosPages = {
       'Wischen Sie zum nächsten Foto. Zum Vergrößern ziehen Sie zwei Finger auseinander oder tippen doppelt.',
     ],
     notes: [
-      'Stimmt das Alter nicht, tippen Sie unter dem Foto auf „Datum“ und korrigieren den Tag.',
+      'Stimmt das Alter nicht, tippen Sie unter dem Foto auf den Kalender und korrigieren den Tag.',
       'Pedigeon speichert eine verkleinerte Kopie. Das Original in Ihrer Mediathek bleibt unverändert.',
       '„Foto liegt auf einem anderen Gerät“ heißt: Cloud-Sync oder ein JSON-Export hat den Eintrag ohne das Bild gebracht. Importieren Sie eine Sicherung dieses anderen Geräts, um es zu holen.',
     ],

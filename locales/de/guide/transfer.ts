@@ -20,7 +20,7 @@ export const transferPages: typeof en.transferPages = {
     intro:
       'Sie können eine Sicherung oder einen JSON-Export importieren. Dafür brauchen Sie den Vollzugriff.',
     steps: [
-      'Öffnen Sie „Mehr“, dann „Einstellungen“, und tippen Sie auf „JSON oder Sicherung importieren“.',
+      'Öffnen Sie „Mehr“, dann „Einstellungen“, und tippen Sie auf „JSON oder Sicherung einlesen“.',
       'Wählen Sie die Datei. Pedigeon prüft sie und zeigt, was sie enthält.',
       'Mit „Zusammenführen“ gilt von jedem Eintrag die neuere Fassung. Mit „Wiederherstellen“ gilt die Datei, auch gegenüber späteren Änderungen und Löschungen.',
     ],

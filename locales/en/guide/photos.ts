@@ -11,7 +11,7 @@ export const photosPages = {
       'Swipe to the next photo. Pinch or double-tap to zoom.',
     ],
     notes: [
-      'If the age is wrong, tap “Date” under the photo and correct the day.',
+      'If the age is wrong, tap the calendar under the photo and correct the day.',
       'Pedigeon keeps a scaled-down copy. The original in your library is not changed.',
       '“Photo is on another device” means that Cloud sync or a JSON export brought the entry without the picture. Import a full backup from that device to get it.',
     ],
