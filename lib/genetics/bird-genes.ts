@@ -18,6 +18,7 @@ const FAMILY_LIMIT = 32;
 /** Less likely genotypes stay out of predictions, where they would add rows of 0.0 %. */
 const MIN_PREDICTED_PROBABILITY = 0.005;
 const MAX_CACHED_BIRDS = 2000;
+const MAX_CACHED_GRAPHS = 16;
 
 export interface LocusInference {
   /** Every genotype that the records allow, however unlikely. */
@@ -36,14 +37,21 @@ export interface BirdGenes extends ParentGenes {
 const toDistribution = (locus: Locus, weights: Weights) =>
   normalise(getStateSpace(locus).states.map((value, state) => ({ value, probability: weights[state] ?? 0 })));
 
-function createBirdGenes(loft: Loft, bird: Bird): BirdGenes {
-  // A graph is far larger than the posteriors and quick to rebuild, so the cache must not keep it alive.
-  let graphReference: WeakRef<FamilyGraph> | undefined;
-  function getGraph(): FamilyGraph {
-    const graph = graphReference?.deref() ?? buildFamilyGraph(loft, bird, FAMILY_LIMIT);
-    graphReference = new WeakRef(graph);
+/** A graph is far larger than its posteriors and quick to rebuild, so only the latest few are retained. */
+const recentGraphs = new Map<symbol, FamilyGraph>();
+
+function createGraphLoader(loft: Loft, bird: Bird): () => FamilyGraph {
+  const key = Symbol();
+  return () => {
+    const graph = recentGraphs.get(key) ?? buildFamilyGraph(loft, bird, FAMILY_LIMIT);
+    if (recentGraphs.size > MAX_CACHED_GRAPHS) recentGraphs.clear();
+    recentGraphs.set(key, graph);
     return graph;
-  }
+  };
+}
+
+function createBirdGenes(loft: Loft, bird: Bird): BirdGenes {
+  const getGraph = createGraphLoader(loft, bird);
 
   const inferSingleLocus = memoize((locus: Locus): LocusInference => {
     const graph = getGraph();

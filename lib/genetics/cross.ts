@@ -11,7 +11,7 @@ const { al, z, e, S, C, Ts1, Ts2, ts3 } = LOCUS_BY_ID;
 /** Loci that are linked or mask each other share a group, and a group masks only later ones. */
 const INTERACTING_GROUPS = [[al], [z, e, ...Z_LOCI], [S], [C, Ts1, Ts2, ts3]];
 const INDEPENDENT_LOCI = LOCI.filter((locus) => !INTERACTING_GROUPS.flat().includes(locus));
-const GROUPS = [...INTERACTING_GROUPS, ...INDEPENDENT_LOCI.map((locus) => [locus])];
+export const GROUPS = [...INTERACTING_GROUPS, ...INDEPENDENT_LOCI.map((locus) => [locus])];
 
 /** The genotypes of one group of loci that look alike. */
 export interface Branch {
