@@ -59,7 +59,7 @@ function LocusField({ locus, alleles, isInvalid, onChange, onRemove }: LocusFiel
     >
       <View className="flex-row flex-wrap gap-2">
         {alleles.map((allele, index) => (
-          <View key={index} className="shrink grow basis-scaled-9">
+          <View key={index} className="shrink grow basis-scaled-144">
             <PickerButton
               label={getLabel(index)}
               text={getText(allele)}
