@@ -55,7 +55,7 @@ export function LinkPanel() {
         />
       ) : (
         <View className="flex-row flex-wrap items-center justify-end rounded-xl bg-muted pl-3">
-          <View className="shrink grow basis-[9rem] flex-row items-center gap-2 py-2">
+          <View className="shrink grow basis-scaled-144 flex-row items-center gap-2 py-2">
             <Icon icon={CalendarCheck} tone="primary" />
             <Text className="flex-1 text-sm">{t('calendar.link.linked', { title })}</Text>
           </View>

@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { CappedText } from '@/components/ui/capped-text';
 import { cx } from '@/components/ui/cx';
-import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/use-wording';
 import type { DaySummary } from '@/lib/calendar/entries';
 import { splitIntoWeeks, type Month } from '@/lib/calendar/month';
@@ -13,7 +13,7 @@ import { EntryMarker } from './entry-marker';
 /** Monday to Sunday, as date-fns numbers them. */
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
 /** Seven columns cannot wrap, so their text scales only as far as fits 320 px. */
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 1.5;
 const MIN_SWIPE_PX = 48;
 
 interface DayCellProps {
@@ -38,16 +38,14 @@ function DayCell({ summary: { date, kinds }, isToday, isSelected, onSelect }: Da
         isToday ? 'bg-primary-soft' : 'bg-transparent',
       )}
     >
-      <Text
+      <CappedText
         tabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        className={cx(
-          'web:text-[min(1rem,26px)] web:leading-[1.5]',
-          isToday && 'font-extrabold text-primary',
-        )}
+        fontSize={16}
+        maxScale={MAX_FONT_SCALE}
+        className={cx(isToday && 'font-extrabold text-primary')}
       >
         {Number(date.slice(8))}
-      </Text>
+      </CappedText>
       <View className="h-3 flex-row items-center gap-0.5">
         {kinds.map((kind) => (
           <EntryMarker key={kind} kind={kind} />
@@ -62,14 +60,15 @@ function WeekdayRow() {
   return (
     <View aria-hidden className="flex-row pb-1">
       {WEEKDAYS.map((weekday) => (
-        <Text
+        <CappedText
           key={weekday}
           variant="label"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="flex-1 text-center web:text-[min(0.75rem,19px)]"
+          fontSize={12}
+          maxScale={MAX_FONT_SCALE}
+          className="flex-1 text-center"
         >
           {dateLocale.localize.day(weekday, { width: 'short' })}
-        </Text>
+        </CappedText>
       ))}
     </View>
   );

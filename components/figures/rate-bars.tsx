@@ -12,7 +12,7 @@ function RateBar({ tally, rate, isWeak }: { tally: Tally; rate: Rate; isWeak: bo
   const { count, total } = getFraction(tally, rate);
   const percent = computeMetric(tally, rate);
   return (
-    <View accessible testID={rate} className="grow basis-[5rem] gap-0.5">
+    <View accessible testID={rate} className="grow basis-scaled-80 gap-0.5">
       <Text className="font-semibold text-xs text-muted-foreground">{t(`figures.rates.${rate}`)}</Text>
       <Text variant="strong" tabular className={cx(isWeak && 'text-destructive')}>
         {formatMetricValue(rate, percent, wording)}
