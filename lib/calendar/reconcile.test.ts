@@ -96,6 +96,17 @@ test('an undone import removes its events although it leaves no tombstones', asy
   expect(deviceCalendar.listSummaries()).toEqual(BROOD_EVENTS);
 });
 
+test('an event created just before a crash is removed if its record then vanishes', async () => {
+  const { link, restartLink, store, deviceCalendar } = await openLinkedLoft();
+  const event = make('calendarEvent', { date: '2026-07-01', title: 'Imported' });
+  const saved = await store.commit(() => [event], { imported: 'stamped' });
+  deviceCalendar.loseReplyAfter(0);
+  await link.refreshLink();
+  await store.undo(saved);
+  await (await restartLink()).refreshLink();
+  expect(deviceCalendar.listSummaries()).toEqual(BROOD_EVENTS);
+});
+
 test('an event deleted outside the app is created again', async () => {
   const { link, deviceCalendar } = await openLinkedLoft();
   deviceCalendar.events.pop();
