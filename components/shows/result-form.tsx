@@ -97,7 +97,7 @@ export function ResultForm({ result, birdId, showId, queue = [] }: ResultFormPro
         control={control}
         name="remarks"
         label={t('shows.fields.remarks')}
-        placeholder={t('shows.remarksPlaceholder')}
+        hint={t('shows.remarksHint')}
         multiline
       />
       <FieldRow>

@@ -45,12 +45,10 @@ export const finances: typeof en.finances = {
   },
   errors: {
     amount: 'Geben Sie einen Betrag wie 12,50 ein.',
-    ambiguousAmount:
-      'Drei Ziffern nach dem Trennzeichen können Tausender oder Cent sein. Schreiben Sie Tausender als 1250 und Cent als 12,50.',
+    ambiguousAmount: 'Tausender oder Cent? Schreiben Sie etwa 1250 oder 12,50.',
     notPositive: 'Der Betrag muss größer als 0 sein.',
     tooLarge: 'Der Betrag muss unter 10 Millionen liegen.',
-    otherCurrency:
-      'Der Betrag nennt eine andere Währung als {{currency}}. Wählen Sie diese Währung oder entfernen Sie das Zeichen.',
+    otherCurrency: 'Die Währung im Betrag ist nicht {{currency}}.',
     currency: 'Geben Sie die drei Buchstaben einer Währung ein, etwa EUR.',
   },
 };

@@ -33,13 +33,13 @@ export const shows: typeof en.shows = {
   newResult: 'Neues Ergebnis',
   resultSaved: 'Ergebnis von {{ring}} gespeichert',
   recordResults: 'Bewertungen eintragen',
-  saveAndContinue: 'Speichern und zur nächsten Taube',
+  saveAndContinue: 'Speichern, nächste Taube',
   open: '{{name}} öffnen',
   germanGrades: 'Bewertung',
   germanScale: 'Deutsche Skala',
   germanScaleHint: 'Note und Punkte ergänzen einander.',
   otherScaleHint: 'Aus: Note und Punkte bleiben wie eingegeben.',
-  remarksPlaceholder: 'Vorzüge, Wünsche, Mängel',
+  remarksHint: 'Vorzüge, Wünsche, Mängel',
   fields: {
     name: 'Name',
     place: 'Ort',
@@ -75,7 +75,6 @@ export const shows: typeof en.shows = {
     duplicateResult: '{{ring}} ist für diese Schau schon gemeldet. Öffnen Sie die Meldung, um sie zu ändern.',
     beforeHatch: '{{ring}} war am Tag dieser Schau noch nicht geschlüpft.',
     points: 'Geben Sie Punkte wie 95 oder 92,5 ein.',
-    gradeMismatch:
-      'Auf der deutschen Skala hat {{grade}} {{points}} Punkte. Für eine andere Skala schalten Sie die deutsche Skala aus.',
+    gradeMismatch: 'Deutsche Skala: {{grade}} hat {{points}} Punkte.',
   },
 };

@@ -43,12 +43,10 @@ export const finances = {
   },
   errors: {
     amount: 'Enter an amount such as 12.50.',
-    ambiguousAmount:
-      'Three digits after the separator could be thousands or cents. Write thousands as 1250, and cents as 12.50.',
+    ambiguousAmount: 'Thousands or cents? Write it like 1250 or 12.50.',
     notPositive: 'The amount must be more than 0.',
     tooLarge: 'The amount must be less than 10 million.',
-    otherCurrency:
-      'This amount names another currency than {{currency}}. Choose that currency, or remove the sign.',
+    otherCurrency: 'The currency sign does not match {{currency}}.',
     currency: 'Enter the three letters of a currency, such as EUR.',
   },
 };

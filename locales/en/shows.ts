@@ -37,7 +37,7 @@ export const shows = {
   germanScale: 'German scale',
   germanScaleHint: 'Grade and points fill each other in.',
   otherScaleHint: 'Off: grade and points stay as you type them.',
-  remarksPlaceholder: 'Merits, wishes, faults',
+  remarksHint: 'Merits, wishes, faults',
   fields: {
     name: 'Name',
     place: 'Place',
@@ -73,7 +73,6 @@ export const shows = {
     duplicateResult: '{{ring}} is already entered for this show. Open its entry to change it.',
     beforeHatch: '{{ring}} had not yet hatched on the day of this show.',
     points: 'Enter points such as 95 or 92.5.',
-    gradeMismatch:
-      'On the German scale, {{grade}} is {{points}} points. For another scale, turn the German scale off.',
+    gradeMismatch: 'German scale: {{grade}} is {{points}} points.',
   },
 };

@@ -23,7 +23,7 @@ export const showsPages: typeof en.showsPages = {
     steps: [
       'Öffnen Sie die Schau am Schautag oder später und tippen Sie auf „Bewertungen eintragen“. Die Tauben folgen nach Käfignummer.',
       'Tippen Sie auf die Note, etwa hv 96. Oder geben Sie Note oder Punkte ein; das andere Feld wird ergänzt.',
-      'Ergänzen Sie Preis und Kritik und tippen Sie auf „Speichern und zur nächsten Taube“.',
+      'Ergänzen Sie Preis und Kritik und tippen Sie auf „Speichern, nächste Taube“.',
       'Für eine nicht gemeldete Taube tippen Sie auf „Ergebnis hinzufügen“, bei der Schau oder auf der Seite der Taube unter Schauen.',
     ],
     notes: [
