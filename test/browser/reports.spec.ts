@@ -117,3 +117,24 @@ test('a longer period brings an old vaccination into an empty list', async ({ ph
   await phone.choose('All');
   await expect(getPreview(phone)).toContainText('Vaccinated on 1 September 2024 · PMV');
 });
+
+test('a failed photo read shows an error, and a retry renders the pedigree', async ({ phone }) => {
+  const bird = makeBird('A 1');
+  const photo = make('photo', { birdId: bird.id, localUri: 'photos/a.jpg', takenAt: '2026-01-01' });
+  await phone.start({ records: [bird, photo] });
+  await phone.tab('More', 'Print', /^Pedigree/);
+  await phone.page.evaluate(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (key !== 'a.jpg') return get.call(this, key);
+      IDBObjectStore.prototype.get = get;
+      throw new Error('Simulated read failure');
+    };
+  });
+  await phone.press(/A 1/);
+  await expect(phone.role('alert')).toContainText('Something went wrong');
+  expect(phone.errors.splice(0)).toEqual([expect.stringContaining('Simulated read failure')]);
+
+  await phone.press('Try again');
+  await expect(getPreview(phone)).toContainText('Pedigree certificate');
+});

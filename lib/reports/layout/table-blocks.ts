@@ -41,13 +41,14 @@ export const TABLE_STYLES = markup`
 table { width: 100%; table-layout: fixed; border-spacing: 0; border-bottom: ${BORDER_WIDTH}px solid var(--ink) }
 th, td { padding: ${PADDING_Y}px ${PADDING_X}px; border-top: ${BORDER_WIDTH}px solid var(--rule); ${formatFontStyle(CELL_FONT)}; text-align: left; vertical-align: top; white-space: pre-line }
 thead th { border-top: 0; border-bottom: ${BORDER_WIDTH}px solid var(--ink); color: var(--muted); font-weight: normal; vertical-align: bottom }
+tr { break-inside: avoid }
 tbody tr:first-child > * { border-top-color: transparent }
 .right { text-align: right }
 .center { text-align: center }
 .center .symbol { margin: 0 }
 small { display: block; ${formatFontStyle(DETAIL_FONT)} }
 .heading th { background: var(--tint); ${formatFontStyle(HEADING_FONT)} }
-.subheading th { color: var(--primary) }
+.subheading th { color: var(--primary); font-weight: bold }
 .note td { padding-top: 0; border-top: 0; font-style: italic; ${formatFontStyle(DETAIL_FONT)} }`;
 
 function layOutCell(cell: Cell, column: ColumnLayout, tagName: 'td' | 'th', wording: Wording): Block {
