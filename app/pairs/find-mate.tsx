@@ -4,12 +4,12 @@ import { useState } from 'react';
 
 import { pickBird } from '@/components/birds/bird-picker';
 import { listPredictableColours } from '@/components/genetics/colour-options';
+import { IncrementalList } from '@/components/planning/incremental-list';
 import { MateCard } from '@/components/planning/mate-card';
 import { MateFilters } from '@/components/planning/mate-filters';
 import { useMateRanking } from '@/components/planning/use-mate-ranking';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { List } from '@/components/ui/list';
 import { pickOption } from '@/components/ui/option-sheet';
 import { Screen } from '@/components/ui/screen';
 import { Busy, EmptyState, ProgressBar } from '@/components/ui/states';
@@ -87,7 +87,9 @@ export function FindMateScreen({ route }: ScreenProps<'FindMate'>) {
       {ranking && ranking.totalCount > pairings.length && (
         <Banner tint="neutral" text={t('mates.truncated', { limit: pairings.length })} />
       )}
-      {!bird && !ranking && !failure && <ProgressBar share={progress} label={t('pedigree.calculating')} />}
+      {isByColour && !ranking && !failure && (
+        <ProgressBar share={progress} label={t('pedigree.calculating')} />
+      )}
     </>
   );
 
@@ -99,7 +101,7 @@ export function FindMateScreen({ route }: ScreenProps<'FindMate'>) {
         hasCriterion && ranking && t(`mates.count.${subject}`, { count: ranking.totalCount }),
       )}
     >
-      <List
+      <IncrementalList
         header={hasCriterion ? header : undefined}
         items={pairings}
         keyOf={(pairing) => getCoupleKey(pairing)}

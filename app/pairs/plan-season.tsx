@@ -4,6 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { View } from 'react-native';
 
 import { useEdit } from '@/components/editing/use-edit';
+import { IncrementalList } from '@/components/planning/incremental-list';
 import { listPlanItems, PlanRow } from '@/components/planning/plan-rows';
 import { PlanSelection } from '@/components/planning/plan-selection';
 import { PlanSettings } from '@/components/planning/plan-settings';
@@ -11,7 +12,6 @@ import { PlanSummary } from '@/components/planning/plan-summary';
 import { usePlanDraft, useSeasonPlan } from '@/components/planning/use-season-plan';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
-import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { showSheet } from '@/components/ui/sheet-stack';
 import { Busy, EmptyState } from '@/components/ui/states';
@@ -51,7 +51,7 @@ export function PlanSeasonScreen() {
         />
       }
     >
-      <List
+      <IncrementalList
         header={
           <>
             <PlanSelection />

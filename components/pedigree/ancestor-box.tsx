@@ -12,9 +12,6 @@ import type { Bird } from '@/lib/records';
 import { findBestResult, formatGrade } from '@/lib/shows/grades';
 import type { Wording } from '@/lib/text/wording';
 
-/** Fits the longest word of a built-in colour name; `rem` follows the browser's text size. */
-export const COLUMN_MIN_WIDTH_CLASS = 'min-w-[7.5rem]';
-
 /** What all boxes of a tree share. They take it as props, so that 30 boxes need no 30 subscriptions. */
 export interface TreeContext {
   loft: Loft;
@@ -69,7 +66,6 @@ export function AncestorBox({
       onPress={() => (bird ? onOpenBird(bird) : onEditParents(child))}
       style={{ width: columnWidth }}
       className={cx(
-        COLUMN_MIN_WIDTH_CLASS,
         'min-h-11 justify-center rounded-lg border border-l-4 border-border py-1 pl-1.5 pr-1 active:opacity-60',
         sex === 'cock' ? 'border-l-cock' : 'border-l-hen',
         marker ? 'bg-primary-soft' : 'bg-card',

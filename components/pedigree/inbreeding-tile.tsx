@@ -16,7 +16,7 @@ export function InbreedingTile({ bird }: { bird: Parents }) {
     : { value: failure ? '–' : '…', note: t(failure ? 'pedigree.failed' : 'pedigree.calculating') };
   // The fixed basis makes the note wrap, so that three tiles still share a line.
   return (
-    <View className="max-w-full grow basis-[6.75rem]">
+    <View className="max-w-full grow basis-scaled-112">
       <StatTile testID="inbreeding" label={t('pedigree.inbreeding')} value={value} note={note} />
     </View>
   );

@@ -2,18 +2,19 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { BirdForm } from '@/components/birds/bird-form';
 import { useEdit } from '@/components/editing/use-edit';
-import { cx } from '@/components/ui/cx';
 import { Text } from '@/components/ui/text';
+import { useFontScale } from '@/context/theme-context';
 import { useGo } from '@/hooks/use-go';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { buildAncestorTree, type AncestorTree } from '@/lib/pedigree/ancestor-tree';
 import type { Bird } from '@/lib/records';
 
-import { AncestorBox, COLUMN_MIN_WIDTH_CLASS, type TreeContext } from './ancestor-box';
+import { AncestorBox, type TreeContext } from './ancestor-box';
 import { PedigreeNotes } from './pedigree-notes';
 
 const COLUMN_NAMES = ['parents', 'grandparents', 'third', 'fourth'] as const;
+/** Fits the longest word of a built-in colour name. */
 const COLUMN_MIN_WIDTH = 120;
 const COLUMN_GAP = 4;
 const PAGE_MAX_WIDTH = 720;
@@ -63,7 +64,8 @@ export function PedigreeTree({ bird }: { bird: Bird }) {
   const loft = useLoft();
   const go = useGo();
   const { openForm } = useEdit();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tree = buildAncestorTree(loft, bird);
 
   const knownGenerationCount = tree.generations.filter((slots) => slots.some((slot) => slot.bird)).length;
@@ -90,7 +92,7 @@ export function PedigreeTree({ bird }: { bird: Bird }) {
                 <Text
                   key={name}
                   style={{ width: columnWidth }}
-                  className={cx(COLUMN_MIN_WIDTH_CLASS, 'font-semibold text-xs text-muted-foreground')}
+                  className="font-semibold text-xs text-muted-foreground"
                 >
                   {t(`pedigree.columns.${name}`)}
                 </Text>

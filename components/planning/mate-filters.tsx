@@ -15,11 +15,19 @@ interface MateFiltersProps {
 export function MateFilters({ query, hasBird, onChange, onChooseColour }: MateFiltersProps) {
   const { t, language } = useWording();
   const loft = useLoft();
+  const colourChip = (
+    <Chip
+      role="button"
+      label={colourName(loft, query.colourId, language) ?? t('mates.order.colour')}
+      on={query.order === 'colour'}
+      onPress={onChooseColour}
+    />
+  );
   return (
     <>
-      <ChipRow>
-        {hasBird &&
-          (['inbreeding', 'grade'] as const).map((order) => (
+      {hasBird && (
+        <ChipRow>
+          {(['inbreeding', 'grade'] as const).map((order) => (
             <Chip
               key={order}
               role="checkbox"
@@ -28,14 +36,11 @@ export function MateFilters({ query, hasBird, onChange, onChooseColour }: MateFi
               onPress={() => onChange({ ...query, order, colourId: undefined })}
             />
           ))}
-        <Chip
-          role="button"
-          label={colourName(loft, query.colourId, language) ?? t('mates.order.colour')}
-          on={query.order === 'colour'}
-          onPress={onChooseColour}
-        />
-      </ChipRow>
+          {colourChip}
+        </ChipRow>
+      )}
       <ChipRow>
+        {!hasBird && colourChip}
         {(['sameBreedOnly', 'unpairedOnly'] as const).map((filter) => (
           <Chip
             key={filter}

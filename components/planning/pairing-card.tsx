@@ -99,7 +99,7 @@ export function PairingCard({
   return (
     <Card testID="pairing" className="gap-2">
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <View className="shrink grow basis-[10.5rem]">
+        <View className="shrink grow basis-scaled-168">
           {(subject === 'pair' ? [cock, hen] : [pairing[subject]]).map((bird) => (
             <BreederRow
               key={bird.sex}
@@ -117,7 +117,7 @@ export function PairingCard({
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="shrink grow basis-[10rem] gap-1">
+        <View className="shrink grow basis-scaled-168 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <RelationshipBadge pairing={pairing} subject={subject} />
             <PairSwatches cock={cock} hen={hen} />
@@ -126,9 +126,9 @@ export function PairingCard({
             {dotted(
               showColourChance && t('mates.inbreedingValue', { value: coefficient }),
               formatCompleteness(inbreeding, wording),
-              note,
             )}
           </Text>
+          {note ? <Text className="font-semibold text-xs text-info">{note}</Text> : null}
         </View>
         {children}
       </View>

@@ -31,7 +31,7 @@ export function PlanSelection() {
   return (
     <View className="flex-row flex-wrap gap-2">
       {MATES.map(({ sex }) => (
-        <View key={sex} className="max-w-full grow basis-[10rem]">
+        <View key={sex} className="max-w-full grow basis-scaled-168">
           <PickerButton
             label={t(`planning.birds.${sex}`)}
             text={t(`mates.count.${sex}`, { count: selection[sex].length })}

@@ -4,7 +4,8 @@ import { useAsync } from '@/hooks/use-async';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { runTask } from '@/lib/pedigree/task';
-import { findColourPairings, rankMates, type MateQuery } from '@/lib/planning/mates';
+import { findColourPairings } from '@/lib/planning/colour-search';
+import { rankMates, type MateQuery } from '@/lib/planning/mates';
 import type { Bird } from '@/lib/records';
 
 /** Each step renders the screen again. */
@@ -21,7 +22,7 @@ export function useMateRanking(bird: Bird | undefined, query: MateQuery) {
         const reportProgress = (share: number) =>
           setProgress(Math.floor(share * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
         const task = bird
-          ? rankMates(loft, bird, query, today)
+          ? rankMates(loft, bird, query, today, reportProgress)
           : findColourPairings(loft, query, today, reportProgress);
         return { ...(await runTask(task, signal)), query };
       },

@@ -5,7 +5,8 @@ import { runTaskSync } from '@/lib/pedigree/task';
 import { make } from '@/test/support/test-loft';
 import { makePedigree } from '@/test/support/test-pedigree';
 
-import { findColourPairings, MAX_LISTED_PAIRINGS, rankMates } from './mates';
+import { findColourPairings, MAX_LISTED_PAIRINGS } from './colour-search';
+import { rankMates } from './mates';
 import { getCoupleKey } from './pairing';
 
 const TODAY = '2026-06-01';

@@ -1,4 +1,4 @@
-import { canContribute, getColourChance } from '@/lib/genetics/pair-colours';
+import { getColourChance, type ColourChance } from '@/lib/genetics/pair-colours';
 import type { Loft } from '@/lib/loft/loft';
 import { getPedigree } from '@/lib/pedigree/pedigree';
 import { mapInBatches, type Task } from '@/lib/pedigree/task';
@@ -10,7 +10,6 @@ import type { OnProgress } from '@/lib/time/slices';
 import { areSameBreed, isPaired, listBreeders, type BreederSex, type Pairing } from './pairing';
 import { prefetchGenes } from './prefetch-genes';
 
-export const MAX_LISTED_PAIRINGS = 200;
 /** Above any coefficient, so that pairings with an ancestry cycle sort last. */
 const UNKNOWN_COEFFICIENT = 2;
 
@@ -24,7 +23,7 @@ export interface MateQuery {
 
 export interface RankedPairing extends Pairing {
   /** Of the target colour. `undefined` if there is none, or if the pair's colours cannot be predicted. */
-  colourChance?: ReturnType<typeof getColourChance>;
+  colourChance?: ColourChance;
   /** The best show result of the proposed mate. */
   bestResult?: ShowResult;
 }
@@ -49,19 +48,25 @@ const compareGrades: Comparator = ({ bestResult: a }, { bestResult: b }) =>
 const getChanceRank = ({ colourChance }: RankedPairing) =>
   colourChance ? Math.round(colourChance.overall * 1000) + Math.sign(colourChance.overall) : -1;
 
-const COMPARATORS: Record<MateQuery['order'], Comparator> = {
+export const COMPARATORS: Record<MateQuery['order'], Comparator> = {
   inbreeding: compareInbreeding,
   grade: (a, b) => compareGrades(a, b) || compareInbreeding(a, b),
   colour: (a, b) => getChanceRank(b) - getChanceRank(a) || compareInbreeding(a, b),
 };
 
-const listCandidates = (loft: Loft, sex: BreederSex, { unpairedOnly }: MateQuery, today: Day) =>
+export const listCandidates = (loft: Loft, sex: BreederSex, { unpairedOnly }: MateQuery, today: Day) =>
   listBreeders(loft, sex, today, (bird) => !unpairedOnly || !isPaired(loft, bird));
 
 export const getMateSex = (bird: Bird): BreederSex => (bird.sex === 'hen' ? 'cock' : 'hen');
 
 /** All possible partners of `bird`, best first. */
-export function* rankMates(loft: Loft, bird: Bird, query: MateQuery, today: Day): Task<Ranking> {
+export function* rankMates(
+  loft: Loft,
+  bird: Bird,
+  query: MateQuery,
+  today: Day,
+  onProgress?: OnProgress,
+): Task<Ranking> {
   const { order, colourId, sameBreedOnly } = query;
   const mateSex = getMateSex(bird);
   const mates = listCandidates(loft, mateSex, query, today).filter(
@@ -71,6 +76,7 @@ export function* rankMates(loft: Loft, bird: Bird, query: MateQuery, today: Day)
   const results = (yield* getPedigree(loft).analyzeMatrix(cocks, hens)).flat();
 
   const pairings = yield* mapInBatches(mates, 1, (mate, index): RankedPairing => {
+    if (colourId) onProgress?.(index / mates.length);
     const [cock, hen] = mateSex === 'hen' ? [bird, mate] : [mate, bird];
     return {
       cock,
@@ -83,39 +89,4 @@ export function* rankMates(loft: Loft, bird: Bird, query: MateQuery, today: Day)
   pairings.sort(COMPARATORS[order]);
   yield* prefetchGenes(loft, pairings);
   return { pairings, totalCount: pairings.length };
-}
-
-/** The pairings in the flock that can give the colour, likeliest first. */
-export function* findColourPairings(
-  loft: Loft,
-  query: MateQuery,
-  today: Day,
-  onProgress?: OnProgress,
-): Task<Ranking> {
-  const { colourId, sameBreedOnly } = query;
-  const ranking: Ranking = { pairings: [], totalCount: 0 };
-  if (!colourId) return ranking;
-
-  const listContributors = function* (sex: BreederSex): Task<Bird[]> {
-    const candidates = listCandidates(loft, sex, query, today);
-    const contributes = yield* mapInBatches(candidates, 1, (bird) => canContribute(loft, bird, colourId));
-    return candidates.filter((_, index) => contributes[index]);
-  };
-  const cocks = yield* listContributors('cock');
-  const hens = yield* listContributors('hen');
-  const results = yield* getPedigree(loft).analyzeMatrix(cocks, hens);
-
-  for (const [row, cock] of cocks.entries()) {
-    for (const [column, hen] of hens.entries()) {
-      if (sameBreedOnly && !areSameBreed(cock, hen)) continue;
-      const colourChance = getColourChance(loft, cock, hen, colourId);
-      yield;
-      if (!colourChance?.overall) continue;
-      ranking.pairings.push({ cock, hen, inbreeding: results[row]![column]!, colourChance });
-      ranking.totalCount++;
-    }
-    ranking.pairings = ranking.pairings.sort(COMPARATORS.colour).slice(0, MAX_LISTED_PAIRINGS);
-    onProgress?.((row + 1) / cocks.length);
-  }
-  return ranking;
 }

@@ -112,7 +112,6 @@ export const planning: typeof en.planning = {
   pinned: 'Festgelegt',
   pinOwn: 'Eigenes Paar festlegen',
   forbid: 'Sperren',
-  wasForbidden: '{{pair}} gesperrt',
   allow: 'Zulassen',
   newBox: 'Neue Zelle {{code}}',
   alreadyPaired: 'Schon ein Paar',

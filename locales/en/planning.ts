@@ -118,7 +118,6 @@ export const planning = {
   pinned: 'Pinned',
   pinOwn: 'Pin a pair of your own',
   forbid: 'Forbid',
-  wasForbidden: '{{pair}} forbidden',
   allow: 'Allow',
   newBox: 'New box {{code}}',
   alreadyPaired: 'Already a pair',
