@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DateField, SegmentedField, TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useZodForm } from '@/components/form/use-zod-form';
+import { FormColourHint } from '@/components/genetics/form-colour-hint';
 import { openSheet } from '@/components/ui/sheet-stack';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app-context';
@@ -111,6 +112,7 @@ export function BirdForm({ bird = {}, title, save, following, onSaved, onDeleted
           options={sexOptions(wording)}
         />
       )}
+      <FormColourHint form={form} birdId={id} />
       <DateField control={control} name="hatchDate" label={t('birds.fields.hatchDate')} optional />
       {PARENT_ROLES.map(({ field, sex }) => (
         <BirdField

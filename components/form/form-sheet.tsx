@@ -9,9 +9,11 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useDismiss } from '@/components/ui/sheet-stack';
 import { Text } from '@/components/ui/text';
+import { useBaseVersions } from '@/hooks/use-base-versions';
 import { useWording } from '@/hooks/use-wording';
 import type { Action } from '@/lib/loft/action';
 import type { Saved } from '@/lib/loft/undo';
+import { rebaseAction } from '@/lib/sync/rebase';
 import type { Refusal } from '@/lib/text/message';
 
 interface FormSheetProps<Values extends FieldValues, Parsed> {
@@ -35,6 +37,7 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
   const { t, say } = useWording();
   const { commit } = useEdit();
   const dismiss = useDismiss();
+  const baseVersions = useBaseVersions();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
   const isSaving = useRef(false);
@@ -49,8 +52,12 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
     isSaving.current = true;
     setFailure(undefined);
     const saveValid = async (values: Parsed) => {
-      const saved = await commit(save(values), { done: done?.(values) ?? t('common.saved'), onRefusal });
+      const saved = await commit(rebaseAction(save(values), baseVersions), {
+        done: done?.(values) ?? t('common.saved'),
+        onRefusal,
+      });
       if (!saved) return;
+      baseVersions.clear();
       onSaved?.(saved, values);
       afterwards(values);
     };

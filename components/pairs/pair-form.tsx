@@ -10,7 +10,7 @@ import { PairOutlook } from '@/components/planning/pair-outlook';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
-import { youngTest } from '@/lib/birds/age';
+import { createPairingAgeTest } from '@/lib/birds/age';
 import { boxesInOrder, occupantsOf } from '@/lib/breeding/boxes';
 import { pairFormSchema } from '@/lib/breeding/forms';
 import { matesOf } from '@/lib/breeding/labels';
@@ -39,7 +39,7 @@ export function PairForm({ pair = {}, onDeleted }: PairFormProps) {
   const [cock, hen] = useWatch({ control, name: ['cockId', 'henId'] }).map((birdId) =>
     loft.get('bird', birdId),
   );
-  const isYoung = youngTest(loft, today);
+  const isOldEnough = createPairingAgeTest(loft, today);
 
   const boxes = boxesInOrder(loft).map((box) => {
     const occupants = occupantsOf(loft, box.id);
@@ -67,11 +67,11 @@ export function PairForm({ pair = {}, onDeleted }: PairFormProps) {
           control={control}
           name={field}
           label={t(`sex.${sex}`)}
-          where={(bird) => !bird.greyed && bird.sex === sex && !isYoung(bird)}
+          where={(bird) => !bird.greyed && bird.sex === sex && isOldEnough(bird)}
           emptyText={t(`pairs.noneToPick.${sex}`)}
         />
       ))}
-      {cock && hen && <PairOutlook cock={cock} hen={hen} />}
+
       <SelectField
         control={control}
         name="nestBoxId"
@@ -80,6 +80,7 @@ export function PairForm({ pair = {}, onDeleted }: PairFormProps) {
         onAdd={addBox}
         optional
       />
+      {cock && hen && <PairOutlook cock={cock} hen={hen} />}
       <DateField control={control} name="startedOn" label={t('pairs.startedOn')} />
       <TextField control={control} name="season" label={t('pairs.season')} inputMode="numeric" />
     </FormSheet>

@@ -16,6 +16,8 @@ interface ListProps<Item> {
   dense?: boolean;
   /** The list goes back to its top when this changes, such as a filter. */
   restartOn?: unknown;
+  /** Points rendered beyond the viewport. */
+  drawDistance?: number;
 }
 
 /** The room at the end lets the last row scroll clear of a toast. */
@@ -24,7 +26,7 @@ const FROM_THE_TOP = { disabled: true };
 
 /** Draws only the rows in view, however many there are. */
 export function List<Item>(props: ListProps<Item>) {
-  const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn } = props;
+  const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn, drawDistance } = props;
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
@@ -33,6 +35,7 @@ export function List<Item>(props: ListProps<Item>) {
     <FlashList
       ref={list}
       data={items}
+      drawDistance={drawDistance}
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item }) => <View className={dense ? undefined : 'pb-2'}>{renderItem(item)}</View>}

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -44,13 +45,21 @@ function OptionSheet<Value>(props: OptionChoice<Value> & { onPick(option: Option
     );
   }
 
-  const wanted = searchKey(search);
+  const query = searchKey(search);
   const keyed = options.map((option) => ({
     option,
     keys: [option.label, option.detail ?? '', ...(option.keywords ?? [])].map(searchKey),
   }));
-  const found = keyed.filter(({ keys }) => keys.some((key) => key.includes(wanted)));
-  const isNew = wanted !== '' && !found.some(({ keys }) => keys[0] === wanted);
+  const getRank = ({ keys }: { keys: string[] }) =>
+    keys.includes(query) ? 0 : keys.some((key) => key.startsWith(query)) ? 1 : 2;
+  const found =
+    query === ''
+      ? keyed
+      : sortBy(
+          keyed.filter(({ keys }) => keys.some((key) => key.includes(query))),
+          [getRank],
+        );
+  const isNew = query !== '' && !found.some(({ keys }) => keys[0] === query);
   async function add() {
     const added = await onAdd?.(search.trim());
     if (added) onPick(added);

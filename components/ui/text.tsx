@@ -8,7 +8,7 @@ import {
 
 import { cx } from './cx';
 
-const looks = cva('font-normal text-foreground', {
+const looks = cva('min-w-0 font-normal text-foreground', {
   variants: {
     variant: {
       body: 'text-base',

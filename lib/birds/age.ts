@@ -31,12 +31,23 @@ export const showSeasonOf = (day: Day): number => yearOf(day) - (day.slice(5, 7)
 
 export type YoungTest = (bird: Pick<Bird, 'youngOverride' | 'hatchDate' | 'ringYear'>) => boolean;
 
+function createAgeTest(today: Day): YoungTest {
+  const lastAdult = lastAdultHatchDay(today);
+  return (bird) => bird.youngOverride ?? (bird.hatchDate !== undefined && bird.hatchDate > lastAdult);
+}
+
 /** Tells youngsters from adults on a day, in the way that this loft counts them. */
 export function youngTest(loft: Loft, today: Day): YoungTest {
   if (preferencesOf(loft).youngstersBy === 'ringYear') {
     const season = showSeasonOf(today);
     return (bird) => bird.youngOverride ?? bird.ringYear >= season;
   }
-  const lastAdult = lastAdultHatchDay(today);
-  return (bird) => bird.youngOverride ?? (bird.hatchDate !== undefined && bird.hatchDate > lastAdult);
+  return createAgeTest(today);
+}
+
+/** Counted by ring year, last summer's birds are youngsters until February, but they can be paired before. */
+export function createPairingAgeTest(loft: Loft, today: Day): YoungTest {
+  const isYoung = youngTest(loft, today);
+  const isYoungByAge = createAgeTest(today);
+  return (bird) => !isYoung(bird) || !isYoungByAge(bird);
 }

@@ -40,6 +40,8 @@ export const birdSchema = recordSchema('bird', {
   departureReason: departureReasonSchema.optional(),
   buyerId: id.optional(),
   saleEntryId: id.optional(),
+  /** On the tombstone of a duplicate: the bird that it was merged into. */
+  mergedIntoId: id.optional(),
 });
 export type Bird = z.infer<typeof birdSchema>;
 

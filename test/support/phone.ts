@@ -143,7 +143,8 @@ export class Phone {
     await expect(sheet).toBeVisible();
     if (await sheet.getByRole('searchbox').count()) await sheet.getByRole('searchbox').fill(choice);
     const birds = sheet.getByRole('button', { name: choice }).filter({ has: this.page.getByTestId('ring') });
-    await sheet.getByRole('radio', { name: choice }).or(birds).first().tap();
+    const exact = (await sheet.getByRole('radio', { name: choice, exact: true }).count()) > 0;
+    await sheet.getByRole('radio', { name: choice, exact }).or(birds).first().tap();
   }
 
   /** A row of the Birds list. */
