@@ -20,6 +20,9 @@ import { summarizeDay } from '@/lib/calendar/entries';
 import { buildAgenda, getFirstDay, listDays, shiftMonth, type Month } from '@/lib/calendar/month';
 import { monthOf, type Day } from '@/lib/time/day';
 
+/** The grid fills most of the screen, so the default would draw a busy month far beyond the visible rows. */
+const DRAW_DISTANCE_PX = 100;
+
 interface Selection {
   month: Month;
   /** Without a day, the list shows the whole month. */
@@ -71,6 +74,7 @@ export function CalendarScreen() {
         }
         items={buildAgenda(days, selectedDay)}
         keyOf={({ type, date, entryIndex }) => `${date} ${type} ${entryIndex}`}
+        drawDistance={DRAW_DISTANCE_PX}
         kindOf={({ type }) => type}
         renderItem={(row) => <AgendaItem row={row} loft={loft} onEventSaved={selectDay} />}
         empty={
