@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 
-import { usePalette } from '@/context/theme-context';
+import { useFontScale, usePalette } from '@/context/theme-context';
 import { useWording } from '@/hooks/use-wording';
 import { computeAxisTicks } from '@/lib/charts/axis';
 import type { Tone } from '@/theme/palette';
@@ -64,7 +64,7 @@ function Legend({ series }: Pick<BarChartProps, 'series'>) {
 /** Vertical bars in groups, with an axis, a legend and the exact figures on request. */
 export function BarChart({ label, series, groups, formatValue, formatTick, maxValue = 0 }: BarChartProps) {
   const { t } = useWording();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [showFigures, setShowFigures] = useState(false);
   const values = groups.flatMap((group) => group.values.map((value) => value ?? 0));
   const ticks = computeAxisTicks(Math.max(maxValue, ...values));
