@@ -15,8 +15,8 @@ const english = wordingIn('en');
 
 const createPedigree = (notation) => getPedigree(loftOf(makePedigree(notation)));
 
-function describeBird(notation, wording = english) {
-  const result = createPedigree(notation).analyzeBirdSync('X');
+async function describeBird(notation, wording = english) {
+  const result = (await createPedigree(notation).analyzeBird('X'));
   return [formatInbreeding(result, wording), formatCompleteness(result, wording)];
 }
 
@@ -35,12 +35,12 @@ describe('coefficient and completeness', () => {
     ['no parents', 'X', '–', 'No parents known'],
     ['a cycle among its ancestors', 'X=A+m A=B+? B=A+?', '–', 'Loop in the pedigree'],
     ['itself as father', 'X=X+m', '–', 'Loop in the pedigree'],
-  ])('of a bird with %s', (_, notation, ...expected) => {
-    expect(describeBird(notation)).toEqual(expected);
+  ])('of a bird with %s', async (_, notation, ...expected) => {
+    expect(await describeBird(notation)).toEqual(expected);
   });
 
-  test('are formatted in German', () => {
-    expect(describeBird(HALF_SIBLING_MATING, wordingIn('de'))).toEqual([
+  test('are formatted in German', async () => {
+    expect(await describeBird(HALF_SIBLING_MATING, wordingIn('de'))).toEqual([
       '12,5\u00a0%',
       '2 Generationen bekannt',
     ]);
@@ -66,9 +66,9 @@ describe('coefficient and completeness', () => {
 describe('a deleted ancestor', () => {
   async function analyzeAfterDeletion() {
     const { loft, run } = await openLoft(HALF_SIBLING_MATING);
-    getPedigree(loft).analyzeBirdSync('X');
+    (await getPedigree(loft).analyzeBird('X'));
     await run(() => [removed(loft.get('bird', 'A'))]);
-    return getPedigree(loft).analyzeBirdSync('X');
+    return (await getPedigree(loft).analyzeBird('X'));
   }
 
   test('still links its young', async () => {
@@ -81,9 +81,9 @@ describe('a deleted ancestor', () => {
 });
 
 describe('a cycle', () => {
-  test('is named without the birds that only descend from it', () => {
+  test('is named without the birds that only descend from it', async () => {
     const loft = loftOf(makePedigree('X=S+m S=A+? A=B+? B=A+?'));
-    const { cycleIds } = getPedigree(loft).analyzeBirdSync('X');
+    const { cycleIds } = (await getPedigree(loft).analyzeBird('X'));
     expect(formatCycle(loft, cycleIds, english)).toContain(': A (2024) → B (2024) → A (2024).');
   });
 
@@ -97,16 +97,16 @@ describe('a cycle', () => {
 describe('the cache', () => {
   test('survives an edit that changes no parent', async () => {
     const { loft, run } = await openLoft(HALF_SIBLING_MATING);
-    const result = getPedigree(loft).analyzeBirdSync('X');
+    const result = (await getPedigree(loft).analyzeBird('X'));
     await run(() => [changed(loft.get('bird', 'A'), { marked: true })]);
-    expect(getPedigree(loft).analyzeBirdSync('X')).toBe(result);
+    expect((await getPedigree(loft).analyzeBird('X'))).toBe(result);
   });
 
   test('is invalidated when an ancestor loses a parent', async () => {
     const { loft, run } = await openLoft(HALF_SIBLING_MATING);
-    getPedigree(loft).analyzeBirdSync('X');
+    (await getPedigree(loft).analyzeBird('X'));
     await run(() => [changed(loft.get('bird', 'S'), { fatherId: undefined })]);
-    expect(getPedigree(loft).analyzeBirdSync('X').coefficient).toBe(0);
+    expect((await getPedigree(loft).analyzeBird('X')).coefficient).toBe(0);
   });
 
   test('stays empty when the task is aborted', async () => {

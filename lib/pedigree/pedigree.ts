@@ -3,7 +3,7 @@ import type { Bird } from '@/lib/records';
 
 import { analyzeMatings, type InbreedingResult } from './matings';
 import type { GetParents, Parents } from './numbering';
-import { runTask, runTaskSync, type Task } from './task';
+import { runTask, type Task } from './task';
 
 const getMatingKey = ({ fatherId = '', motherId = '' }: Parents) => `${fatherId} ${motherId}`;
 
@@ -39,7 +39,6 @@ function createPedigree(loft: Loft) {
     analyzeMatrix,
     getCachedResult: (mating: Parents) => resultByMating.get(getMatingKey(mating)),
     analyzeBird: (birdId: string) => runTask(analyzeMating(getParents(birdId))),
-    analyzeBirdSync: (birdId: string) => runTaskSync(analyzeMating(getParents(birdId))),
   };
 }
 
