@@ -46,7 +46,7 @@ export function BirdPhotos({ bird }: { bird: Bird }) {
       {photos.length ? (
         <View className="-m-1 flex-row flex-wrap">
           {photos.map((photo) => (
-            <View key={photo.id} className="w-1/2 min-w-[9rem] p-1 sm:w-1/3">
+            <View key={photo.id} className="w-1/2 min-w-scaled-144 p-1 sm:w-1/3">
               <PhotoTile bird={bird} photo={photo} />
             </View>
           ))}

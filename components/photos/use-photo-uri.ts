@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect } from 'react';
 
 import { useApp } from '@/context/app-context';
 import { useAsync } from '@/hooks/use-async';
@@ -14,7 +15,11 @@ export function usePhotoUri(localUri: string): { uri?: string; failure?: Message
       isPhotoPath(localUri) ? media?.get(localUri).catch(rethrowAsRefusal('photos.cannotShow')) : undefined,
     [media, localUri],
   );
-  const { value: uri, failure, pending } = useAsync(findUri);
+  const { value: uri, failure, pending, retry } = useAsync(findUri);
+  const navigation = use(NavigationContext);
+  // A backup imported on another screen can supply the file without changing any record.
+  useEffect(() => (uri ? undefined : navigation?.addListener('focus', retry)), [navigation, retry, uri]);
+
   if (!media) return { failure: message('common.notAvailable') };
   if (pending) return {};
   return uri ? { uri } : { failure: failure ?? message('photos.onAnotherDevice') };

@@ -4,31 +4,43 @@ import { createStore, del, entries, set } from 'idb-keyval';
 
 const snapshots = createStore('pedigeon-snapshots', 'files');
 
-const sourceOf = (name: string, blob: Blob): Source => ({
+const createSource = (name: string, blob: Blob): Source => ({
   name,
   size: blob.size,
   read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
 });
 
-async function blobOf(content: Content, type?: string): Promise<Blob> {
+/** Creating a Blob is a blocking call to the browser process, so small chunks are buffered up to this size. */
+const BLOB_PART_BYTES = 1024 * 1024;
+
+async function createBlob(content: Content, type?: string): Promise<Blob> {
   const parts: Blob[] = [];
-  await content((bytes) => parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));
-  return new Blob(parts, { type });
+  const bufferedChunks: Uint8Array<ArrayBuffer>[] = [];
+  let bufferedBytes = 0;
+  await content((chunk) => {
+    bufferedChunks.push(chunk as Uint8Array<ArrayBuffer>);
+    bufferedBytes += chunk.length;
+    if (bufferedBytes < BLOB_PART_BYTES) return;
+    parts.push(new Blob(bufferedChunks.splice(0)));
+    bufferedBytes = 0;
+  });
+  return new Blob([...parts, ...bufferedChunks], { type });
 }
 
 export const files: Files = {
   async pick() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file && sourceOf(file.name, file);
+    return file && createSource(file.name, file);
   },
   async share(download, mimeType, content) {
-    const href = URL.createObjectURL(await blobOf(content, mimeType));
+    const href = URL.createObjectURL(await createBlob(content, mimeType));
     Object.assign(document.createElement('a'), { href, download }).click();
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
   },
   snapshots: {
-    list: async () => (await entries<string, Blob>(snapshots)).map(([name, blob]) => sourceOf(name, blob)),
-    write: async (name, content) => set(name, await blobOf(content), snapshots),
+    list: async () =>
+      (await entries<string, Blob>(snapshots)).map(([name, blob]) => createSource(name, blob)),
+    write: async (name, content) => set(name, await createBlob(content), snapshots),
     remove: (name) => del(name, snapshots),
   },
 };

@@ -10,7 +10,6 @@ import { progressBetween, type OnProgress } from '@/lib/time/slices';
 import type { TransferDependencies } from './dependencies';
 import type { ImportFile } from './export-format';
 import { isNewerThanStored, type ImportPreview } from './import-preview';
-import { rethrowAsRefusal } from './rethrow';
 import { createImportSnapshot } from './snapshots';
 
 /** `merge`: the newer record wins and keeps its timestamps. `restore`: the file wins, as a new edit. */
@@ -59,11 +58,8 @@ export function applyImport(
   const onRecordProgress = progressBetween(onProgress, photoShare, 1);
 
   async function commitRecords() {
-    if (hasRecordChanges(preview, mode)) {
-      await createImportSnapshot(dependencies, progressBetween(onRecordProgress, 0, 0.2)).catch(
-        rethrowAsRefusal('transfer.errors.snapshotFailed'),
-      );
-    }
+    if (hasRecordChanges(preview, mode))
+      await createImportSnapshot(dependencies, progressBetween(onRecordProgress, 0, 0.2));
     const onCommitProgress = progressBetween(onRecordProgress, 0.2, 1);
     return mode === 'merge'
       ? commit((loft) => selectNewerRecords(loft, preview.file), {

@@ -15,7 +15,7 @@ export const snapshotFailedSetting = defineSetting('snapshotFailed', z.boolean()
 
 /**
  * Creates the daily snapshot after the start, and after a change if today has none yet. Removes unused
- * photo files once. Returns a function that stops it.
+ * photo files once.
  */
 export function startStorageMaintenance(dependencies: TransferDependencies & { device: DeviceStore }) {
   const { store, device, clock } = dependencies;
@@ -41,9 +41,13 @@ export function startStorageMaintenance(dependencies: TransferDependencies & { d
   }
 
   scheduleTask(() => updateDailySnapshot().finally(() => removeUnusedPhotoFiles(dependencies)));
-  const unsubscribe = store.state.subscribe(() => scheduleTask(updateDailySnapshot));
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
+  const scheduleSnapshot = () => scheduleTask(updateDailySnapshot);
+  const unsubscribe = store.state.subscribe(scheduleSnapshot);
+  return {
+    scheduleSnapshot,
+    stopMaintenance() {
+      unsubscribe();
+      clearTimeout(timer);
+    },
   };
 }

@@ -81,7 +81,7 @@ describe('maintenance', () => {
   let stopMaintenance;
   beforeEach(() => {
     jest.useFakeTimers();
-    stopMaintenance = startStorageMaintenance(device);
+    ({ stopMaintenance } = startStorageMaintenance(device));
   });
   afterEach(() => {
     stopMaintenance();

@@ -5,11 +5,12 @@ import type { OnProgress } from '@/lib/time/slices';
 import { BACKGROUND_SLICE_MS, visitBatches, type BatchOptions } from './batches';
 import type { TransferDependencies } from './dependencies';
 import { listPhotoPaths } from './export-format';
+import { rethrowAsRefusal } from './rethrow';
 import { listSnapshots, removeSnapshot, writeSnapshot, type SnapshotKind } from './snapshot-files';
 import { captureExport, streamExport } from './write-export';
 
 export const DAILY_SNAPSHOT_COUNT = 3;
-export const IMPORT_SNAPSHOT_COUNT = 2;
+const IMPORT_SNAPSHOT_COUNT = 2;
 /** Keeps the sum of timestamps an exact integer. */
 const FINGERPRINT_MODULUS = 2 ** 48;
 
@@ -69,5 +70,8 @@ export function createImportSnapshot(
   dependencies: TransferDependencies,
   onProgress?: OnProgress,
 ): Promise<void> {
-  return createSnapshot(dependencies, isDamaged(dependencies) ? 'incomplete' : 'import', { onProgress });
+  const kind = isDamaged(dependencies) ? 'incomplete' : 'import';
+  return createSnapshot(dependencies, kind, { onProgress }).catch(
+    rethrowAsRefusal('transfer.errors.snapshotFailed'),
+  );
 }
