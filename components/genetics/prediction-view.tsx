@@ -1,13 +1,14 @@
 import Dna from 'lucide-react-native/icons/dna';
-import { useDeferredValue } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/states';
+import { Busy, EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useAsync } from '@/hooks/use-async';
 import { useWording } from '@/hooks/use-wording';
 import { KNOWN_SEXES } from '@/lib/genetics/genotype';
 import type { ParentGenes } from '@/lib/genetics/inheritance';
-import { predictCross } from '@/lib/genetics/prediction';
+import { predictCrossInSlices, type Prediction } from '@/lib/genetics/prediction';
 
 import { ColourListCard } from './colour-list';
 import { RiskBanners } from './risk-banners';
@@ -17,10 +18,8 @@ export function NoPrediction() {
   return <EmptyState icon={Dna} title={t('genetics.empty.title')} text={t('genetics.empty.text')} />;
 }
 
-export function PredictionView({ sire, dam }: { sire: ParentGenes; dam: ParentGenes }) {
+function PredictionResult({ prediction }: { prediction: Prediction }) {
   const { t } = useWording();
-  // Deferred, so that typing and picking respond first and React renders the rows in slices.
-  const prediction = predictCross(useDeferredValue(sire), useDeferredValue(dam));
   const { risks, sexing, isPhaseAveraged, isApproximate } = prediction;
   return (
     <>
@@ -36,4 +35,13 @@ export function PredictionView({ sire, dam }: { sire: ParentGenes; dam: ParentGe
       </Text>
     </>
   );
+}
+
+export function PredictionView({ sire, dam }: { sire: ParentGenes; dam: ParentGenes }) {
+  const { say } = useWording();
+  const { value, failure } = useAsync(useCallback(() => predictCrossInSlices(sire, dam), [sire, dam]));
+  // Deferred, so that React renders the rows in slices too.
+  const prediction = useDeferredValue(value);
+  if (failure) return <Banner tint="danger" text={say(failure)} />;
+  return prediction ? <PredictionResult prediction={prediction} /> : <Busy />;
 }

@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import { breathe } from '@/lib/time/slices';
+
 import { getColourName } from './colour-names';
 import {
   createCross,
@@ -94,11 +96,7 @@ const hasAutosomalLinkage = (parent: ParentGenes) =>
   LINKED_AUTOSOMAL_LOCI.filter((locus) => getProbability(parent.getLocus(locus), isHeterozygous) > 0).length >
   1;
 
-export function predictCross(sire: ParentGenes, dam: ParentGenes, limit = MAX_LISTED_COLOURS): Prediction {
-  const sons = createCross(sire, dam, 'cock');
-  const daughters = createCross(sire, dam, 'hen');
-  const cock = listColours(sons, daughters, limit);
-  const hen = listColours(daughters, sons, limit);
+function buildPrediction(sire: ParentGenes, dam: ParentGenes, cock: ColourList, hen: ColourList): Prediction {
   return {
     cock,
     hen,
@@ -107,6 +105,24 @@ export function predictCross(sire: ParentGenes, dam: ParentGenes, limit = MAX_LI
     isPhaseAveraged: listPhases(sire).some(({ probability }) => probability < 1 - TOLERANCE),
     isApproximate: hasAutosomalLinkage(sire) || hasAutosomalLinkage(dam),
   };
+}
+
+export function predictCross(sire: ParentGenes, dam: ParentGenes, limit = MAX_LISTED_COLOURS): Prediction {
+  const sons = createCross(sire, dam, 'cock');
+  const daughters = createCross(sire, dam, 'hen');
+  return buildPrediction(sire, dam, listColours(sons, daughters, limit), listColours(daughters, sons, limit));
+}
+
+/** Like `predictCross`, but yields to the event loop between its steps. */
+export async function predictCrossInSlices(sire: ParentGenes, dam: ParentGenes): Promise<Prediction> {
+  const sons = createCross(sire, dam, 'cock');
+  const daughters = createCross(sire, dam, 'hen');
+  // A search for one colour fills the branch cache of a cross, which is most of the work.
+  await breathe().then(() => findLikeliestColours(sons, 1));
+  await breathe().then(() => findLikeliestColours(daughters, 1));
+  const cock = await breathe().then(() => listColours(sons, daughters, MAX_LISTED_COLOURS));
+  const hen = await breathe().then(() => listColours(daughters, sons, MAX_LISTED_COLOURS));
+  return buildPrediction(sire, dam, cock, hen);
 }
 
 const getBranchShare = (branch: Branch, locus: Locus, matches: (alleles: Alleles) => boolean) =>

@@ -55,7 +55,7 @@ export const genetics: typeof en.genetics = {
       'Es ist nicht sicher, welche geschlechtsgebundenen Gene des Vaters auf demselben Chromosom liegen. Die Zahlen sind deshalb gemittelt.',
     approximate:
       'Die Zahlen sind Näherungen: Zeichnung, Ausbreitungsfaktor und Rezessiv Opal sind gekoppelt, und wie eng, ist nicht bekannt.',
-    survivorsOnly: 'Die Prozente gelten für die Jungen, die überleben.',
+    survivorsOnly: 'Die Farben unten gelten für die überlebenden Jungen.',
     perEgg: 'Die Prozente sind Chancen je Ei, keine Anteile je Nest.',
     fromRecords:
       'Berechnet aus den Farben dieser Tiere und ihrer Verwandten. Gene, auf die Ihr Zuchtbuch keinen Hinweis gibt, gelten als nicht vorhanden.',

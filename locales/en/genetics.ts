@@ -45,7 +45,7 @@ export const genetics = {
       'It is not sure which of the sire’s sex-linked genes share a chromosome, so the figures average the possibilities.',
     approximate:
       'These figures are approximate: pattern, spread and recessive opal are linked, and it is not known how closely.',
-    survivorsOnly: 'The percentages are those of the young that survive.',
+    survivorsOnly: 'The colours below are those of the survivors.',
     perEgg: 'Percentages are chances per egg, not quotas per nest.',
     fromRecords:
       'Worked out from the colours of these birds and their relatives. Genes of which your records give no sign are taken to be absent.',
