@@ -17,7 +17,7 @@ import { useGo, type ScreenProps } from '@/hooks/use-go';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
-import { youngTest } from '@/lib/birds/age';
+import { createPairingAgeTest } from '@/lib/birds/age';
 import { dotted } from '@/lib/birds/labels';
 import { getMateSex, type MateQuery } from '@/lib/planning/mates';
 import { getCoupleKey } from '@/lib/planning/pairing';
@@ -80,7 +80,7 @@ export function FindMateScreen({ route }: ScreenProps<'FindMate'>) {
         onChange={setQuery}
         onChooseColour={chooseColour}
       />
-      {bird && youngTest(loft, today)(bird) && <Banner text={t('mates.tooYoung')} />}
+      {bird && !createPairingAgeTest(loft, today)(bird) && <Banner text={t('mates.tooYoung')} />}
       {isByColour && pairings[0] && !pairings[0].colourChance?.overall && (
         <Banner text={t('mates.noChance')} />
       )}

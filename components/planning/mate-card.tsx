@@ -6,7 +6,7 @@ import { useGo } from '@/hooks/use-go';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
-import { youngTest } from '@/lib/birds/age';
+import { createPairingAgeTest } from '@/lib/birds/age';
 import { shortRing } from '@/lib/birds/ring';
 import { pairName } from '@/lib/breeding/labels';
 import { createPairToday } from '@/lib/planning/create-pairs';
@@ -58,7 +58,7 @@ export function MateCard(props: PairingCardProps) {
       <Button
         label={t('mates.pair')}
         spoken={t('mates.pairNamed', { cock: cock.ringNumber, hen: hen.ringNumber })}
-        disabled={[cock, hen].some(youngTest(loft, today))}
+        disabled={![cock, hen].every(createPairingAgeTest(loft, today))}
         onPress={createPair}
         className="ml-auto px-4"
       />

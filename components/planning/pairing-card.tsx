@@ -99,7 +99,7 @@ export function PairingCard({
   return (
     <Card testID="pairing" className="gap-2">
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <View className="shrink grow basis-scaled-168">
+        <View className="shrink grow basis-scaled-168 gap-1">
           {(subject === 'pair' ? [cock, hen] : [pairing[subject]]).map((bird) => (
             <BreederRow
               key={bird.sex}
@@ -117,7 +117,7 @@ export function PairingCard({
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="shrink grow basis-scaled-168 gap-1">
+        <View className="shrink grow basis-scaled-144 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <RelationshipBadge pairing={pairing} subject={subject} />
             <PairSwatches cock={cock} hen={hen} />

@@ -1,4 +1,4 @@
-import { youngTest } from '@/lib/birds/age';
+import { createPairingAgeTest } from '@/lib/birds/age';
 import { flockOf } from '@/lib/birds/flock';
 import { shortRing } from '@/lib/birds/ring';
 import { sortBirds } from '@/lib/birds/roster';
@@ -24,8 +24,8 @@ export const getCoupleKey = ({ cock, hen }: Couple): string => `${cock.id} ${hen
 
 /** Only adults in the flock can be paired. */
 export function createBreederFilter(loft: Loft, sex: BreederSex, day: Day): (bird: Bird) => boolean {
-  const isYoung = youngTest(loft, day);
-  return (bird) => bird.sex === sex && !bird.greyed && !isYoung(bird);
+  const isOldEnough = createPairingAgeTest(loft, day);
+  return (bird) => bird.sex === sex && !bird.greyed && isOldEnough(bird);
 }
 
 export const listBreeders = (
