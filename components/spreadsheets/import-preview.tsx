@@ -10,12 +10,15 @@ import { List } from '@/components/ui/list';
 import { withProgress } from '@/components/ui/progress-sheet';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useApp } from '@/context/app-context';
 import { useWording } from '@/hooks/use-wording';
 import { formatConfirmLabel, summarizeImport } from '@/lib/spreadsheets/labels';
 import type { Spreadsheet } from '@/lib/spreadsheets/open-spreadsheet';
 import type { ImportPlan } from '@/lib/spreadsheets/plan';
 import { getOutcome } from '@/lib/spreadsheets/problem';
 import type { Answers } from '@/lib/spreadsheets/questions';
+import { progressBetween } from '@/lib/time/slices';
+import { createImportSnapshot } from '@/lib/transfer/snapshots';
 
 import { FileSummary } from './file-summary';
 import { ImportProgress } from './import-progress';
@@ -47,6 +50,7 @@ interface ImportPreviewProps {
 export function ImportPreview({ spreadsheet, onChange, onPickFile, onFinish }: ImportPreviewProps) {
   const wording = useWording();
   const { t, say, number } = wording;
+  const app = useApp();
   const { commit } = useEdit();
   const [answers, setAnswers] = useState<Answers>({});
   const [selectedTab, setSelectedTab] = useState<PreviewTab>();
@@ -57,9 +61,10 @@ export function ImportPreview({ spreadsheet, onChange, onPickFile, onFinish }: I
 
   async function confirmImport() {
     if (!plan) return;
-    const saved = await withProgress(t('spreadsheets.progress.saving'), (onProgress) =>
-      commit(plan.action, { imported: 'stamped', onProgress }),
-    );
+    const saved = await withProgress(t('spreadsheets.progress.saving'), async (onProgress) => {
+      await createImportSnapshot(app, progressBetween(onProgress, 0, 0.2));
+      return commit(plan.action, { imported: 'stamped', onProgress: progressBetween(onProgress, 0.2, 1) });
+    });
     if (!saved) return;
     setLastImport(saved);
     onFinish({ summary: summarizeImport(plan, wording), problems: plan.problems, saved });
