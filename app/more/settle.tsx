@@ -37,14 +37,6 @@ export function SettleScreen() {
   const matchingPairs = problems
     .flatMap((problem) => (problem.kind === 'duplicate' ? [problem.pair] : []))
     .filter((pair) => listConflictingGroups(loft, pair).length === 0);
-  const canMergeAll = matchingPairs.length > 1;
-  const canKeepAll = conflictIds.length > 1;
-  const bulkActions = (
-    <>
-      {canMergeAll && <MergeAllButton pairs={matchingPairs} />}
-      {canKeepAll && <KeepAllButton conflictIds={conflictIds} />}
-    </>
-  );
 
   return (
     <Screen
@@ -56,7 +48,8 @@ export function SettleScreen() {
         keyOf={({ key }) => key}
         kindOf={({ kind }) => kind}
         renderItem={renderProblem}
-        header={canMergeAll || canKeepAll ? bulkActions : undefined}
+        header={matchingPairs.length > 1 ? <MergeAllButton pairs={matchingPairs} /> : undefined}
+        footer={conflictIds.length > 1 ? <KeepAllButton conflictIds={conflictIds} /> : undefined}
         empty={
           <EmptyState
             icon={CircleCheck}

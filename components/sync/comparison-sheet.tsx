@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import type { StoredRecord } from '@/lib/records';
-import { formatFieldNames, formatFieldValues } from '@/lib/sync/labels';
+import { formatGroupName, formatFieldValues } from '@/lib/sync/labels';
 import type { Message } from '@/lib/text/message';
 
 interface Version {
@@ -55,7 +55,7 @@ export function ComparisonSheet(props: ComparisonSheetProps) {
     <Sheet title={title} footer={footer}>
       <Text>{intro}</Text>
       {groups.map((fields) => {
-        const label = formatFieldNames(fields, wording);
+        const label = formatGroupName(fields, wording);
         const isAlternativeChosen = fields.some((field) => alternativeFields.includes(field));
         return (
           <View key={fields.join()} role="radiogroup" aria-label={label} className="pt-2">

@@ -53,7 +53,6 @@ export function JoinSheet() {
       hasChanges={isDirty}
       footer={<Button label={t('sync.join.submit')} onPress={() => form.handleSubmit(joinAccount)()} />}
     >
-      <Text>{t('sync.join.intro')}</Text>
       <TextField
         control={form.control}
         name="code"
@@ -64,6 +63,7 @@ export function JoinSheet() {
         autoCorrect={false}
         multiline
       />
+      <Text>{t('sync.join.intro')}</Text>
     </Sheet>
   );
 }

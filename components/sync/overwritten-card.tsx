@@ -9,7 +9,7 @@ import { useApp } from '@/context/app-context';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { restoreFields } from '@/lib/sync/conflicts';
-import { formatFieldNames, formatRecordName, formatTypeName } from '@/lib/sync/labels';
+import { formatGroupName, formatRecordName, formatTypeName } from '@/lib/sync/labels';
 import type { OverwrittenEdit } from '@/lib/sync/problems';
 import type { Message } from '@/lib/text/message';
 
@@ -22,10 +22,11 @@ export function OverwrittenCard({ conflict, current, groups }: OverwrittenEdit) 
   const { commit } = useEdit();
   const { losingVersion } = conflict;
   const recordName = formatRecordName(useLoft(), current, wording);
+  const groupNames = groups.map((fields) => formatGroupName(fields, wording));
   const explanation =
     current.deleted || losingVersion.deleted
       ? t('sync.overwritten.deletedAndEdited')
-      : t('sync.overwritten.text', { fields: formatFieldNames(groups.flat(), wording) });
+      : t('sync.overwritten.text', { fields: groupNames.join(', ') });
 
   async function resolveConflict(fields: string[], onRefusal: (reason: Message) => void) {
     const done = t('sync.overwritten.done');

@@ -71,7 +71,12 @@ function SyncControls() {
         />
         {(isEnabled || isDeleting(mode)) && <SyncStatus />}
         {mode === 'on' && (
-          <Row icon={KeyRound} label={t('sync.code.show')} onPress={() => showSheet(<CodeSheet />)} />
+          <Row
+            icon={KeyRound}
+            label={t('sync.code.show')}
+            detail={t('sync.code.showDetail')}
+            onPress={() => showSheet(<CodeSheet />)}
+          />
         )}
         {canChangeAccount && (
           <Row icon={TabletSmartphone} label={t('sync.join.title')} onPress={openJoinSheet} />
@@ -85,7 +90,7 @@ function SyncControls() {
       )}
       {isDeletionComplete && <Banner tint="good" text={t('sync.deletion.done')} />}
       {mode === 'signedOut' && (
-        <Banner tint="danger" text={t('sync.signedOut')}>
+        <Banner tint="danger" text={`${t('sync.stopped')}. ${t('sync.signedOut')}`}>
           <Button label={t('sync.join.title')} onPress={openJoinSheet} />
           <Button variant="ghost" label={t('sync.setUp.again')} onPress={askForAccount} />
         </Banner>

@@ -25,7 +25,9 @@ export const listDifferingFields = (a: StoredRecord, b: StoredRecord): string[] 
     (field) => !isEqual(getField(a, field), getField(b, field)),
   );
 
-const getGroupKey = (field: string) => COUPLED_FIELDS.find((group) => group.includes(field))?.[0] ?? field;
+/** The first field of the coupled group that `field` belongs to, or else `field`. */
+export const getGroupKey = (field: string) =>
+  COUPLED_FIELDS.find((group) => group.includes(field))?.[0] ?? field;
 
 export const groupFields = (fields: readonly string[]): string[][] =>
   Object.values(groupBy(fields, getGroupKey));

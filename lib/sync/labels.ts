@@ -10,7 +10,7 @@ import { day as daySchema } from '@/lib/records/fields';
 import type { TextKey } from '@/lib/text/message';
 import type { Wording } from '@/lib/text/wording';
 
-import { getField } from './field-groups';
+import { getField, getGroupKey } from './field-groups';
 
 /** Field name to the prefix of the text keys of its values. */
 const ENUM_KEY_PREFIXES = new Map([
@@ -29,8 +29,10 @@ const translateName = (prefix: string, name: string, { say }: Wording) =>
 export const formatTypeName = ({ recordType }: StoredRecord, wording: Wording): string =>
   translateName('sync.types', recordType, wording);
 
-export const formatFieldNames = (fields: readonly string[], wording: Wording): string =>
-  fields.map((field) => translateName('sync.fields', field, wording)).join(', ');
+const formatFieldName = (field: string, wording: Wording) => translateName('sync.fields', field, wording);
+
+export const formatGroupName = ([field = '', ...otherFields]: readonly string[], wording: Wording): string =>
+  formatFieldName(otherFields.length > 0 ? getGroupKey(field) : field, wording);
 
 export function formatRecordName(loft: Loft, stored: StoredRecord, wording: Wording): string {
   const record = stored as LoftRecord;
@@ -118,7 +120,7 @@ export function formatFieldValues(
 ): string {
   const lines = fields.map((field) => {
     const value = formatFieldValue(loft, record, field, wording) || wording.t('sync.values.empty');
-    return fields.length === 1 ? value : `${formatFieldNames([field], wording)}: ${value}`;
+    return fields.length === 1 ? value : `${formatFieldName(field, wording)}: ${value}`;
   });
   return lines.join('\n');
 }

@@ -92,8 +92,8 @@ describe('upload', () => {
   test('reports its progress', async () => {
     const { network, phone } = await createSyncedPair();
     const reports = recordProgress(phone);
-    await network.runUntilIdle(phone.saveRecords(makeBirds(1000)));
-    expect(reports).toContainEqual({ operation: 'upload', doneCount: 250, totalCount: 1000 });
+    await network.runUntilIdle(phone.saveRecords(makeBirds(600)));
+    expect(reports).toContainEqual({ operation: 'upload', doneCount: 250, totalCount: 600 });
   });
 
   test('resumes with the batch that failed', async () => {

@@ -10,7 +10,7 @@ import { isUnsent } from './outbox';
 
 export const MAX_BATCH_SIZE = 250;
 const MIN_BATCH_SIZE = 5;
-const CONCURRENT_BATCHES = 3;
+const CONCURRENT_BATCHES = 4;
 const RECENT_WRITE_ID_COUNT = 50;
 /** Past this many rejected records in one upload, the server is assumed to refuse every write. */
 const MAX_REJECTIONS = 20;
@@ -86,14 +86,24 @@ export function createUploader(connection: Connection, newId: () => string) {
       let doneCount = 0;
       rejectionCount = 0;
 
+      function reportProgress() {
+        if (totalCount > batchSize) setState({ progress: { operation: 'upload', doneCount, totalCount } });
+      }
+
       async function drainQueue() {
         while (queue.length > 0 && errors.length === 0) {
-          if (totalCount > batchSize) setState({ progress: { operation: 'upload', doneCount, totalCount } });
           const ids = queue.splice(0, batchSize);
-          await uploadBatch(ids).catch((error: unknown) => errors.push(error));
-          doneCount += ids.length;
+          try {
+            await uploadBatch(ids);
+            doneCount += ids.length;
+            reportProgress();
+          } catch (error) {
+            errors.push(error);
+          }
         }
       }
+
+      reportProgress();
       await Promise.all(Array.from({ length: CONCURRENT_BATCHES }, drainQueue));
       if (errors.length > 0) throw errors[0];
 

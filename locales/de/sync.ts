@@ -58,6 +58,7 @@ export const sync: typeof en.sync = {
   code: {
     title: 'Sync-Code',
     show: 'Sync-Code anzeigen',
+    showDetail: 'Drucken Sie ihn aus: Ein neues Handy braucht ihn.',
     usage:
       'Öffnen Sie auf Ihrem anderen Gerät Mehr, Einstellungen, „Sync-Code eingeben“ und tippen Sie diesen Code ein.',
     warning:
@@ -130,7 +131,7 @@ export const sync: typeof en.sync = {
   duplicate: {
     badge: 'Ring doppelt',
     text: 'Ist es dieselbe Taube, vereinen Sie beide. Sonst öffnen Sie eine und berichtigen ihren Ring.',
-    links: 'Junge: {{young}} · Paare: {{pairs}} · Einträge: {{entries}}',
+    links: 'Junge:\u00a0{{young}} · Paare:\u00a0{{pairs}} · Einträge:\u00a0{{entries}}',
     merge: 'Vereinen',
     intro: 'Aus beiden wird eine Taube, mit den Jungen, Paaren, Einträgen und Notizen von beiden.',
     introWithChoices:

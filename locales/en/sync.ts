@@ -53,6 +53,7 @@ export const sync = {
   code: {
     title: 'Sync code',
     show: 'Show sync code',
+    showDetail: 'Print it: you need it on a new phone.',
     usage: 'On your other device, open More, Settings, “Enter sync code” and type this code.',
     warning:
       'Keep it on paper in a safe place: if your phone is lost, only this code brings your records back from the cloud. Anyone who has it can read and change them.',
@@ -123,7 +124,7 @@ export const sync = {
   duplicate: {
     badge: 'Duplicate ring',
     text: 'If this is one bird, merge the two. If not, open one and correct its ring.',
-    links: 'Young: {{young}} · Pairs: {{pairs}} · Entries: {{entries}}',
+    links: 'Young:\u00a0{{young}} · Pairs:\u00a0{{pairs}} · Entries:\u00a0{{entries}}',
     merge: 'Merge',
     intro: 'The two become one bird, with the young, pairs, entries and notes of both.',
     introWithChoices:

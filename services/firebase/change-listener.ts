@@ -9,11 +9,14 @@ export function subscribeToChanges(firestore: Firestore, uid: string, listener: 
     orderBy('syncedAt', 'desc'),
     limit(1),
   );
+  let hasConnected = false;
   let wasOffline = false;
   return onSnapshot(
     newestRecord,
     { includeMetadataChanges: true },
     ({ docs, metadata }) => {
+      hasConnected ||= !metadata.fromCache;
+      if (!hasConnected) return;
       const writeId: unknown = docs[0]?.get('writeId');
       const hasConnectionChanged = metadata.fromCache !== wasOffline;
       wasOffline = metadata.fromCache;
