@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pin from 'lucide-react-native/icons/pin';
@@ -14,6 +15,8 @@ import type { PlannedPair, SeasonPlan } from '@/lib/planning/season-plan';
 
 import { PairingCard } from './pairing-card';
 import { usePlanDraft } from './use-season-plan';
+
+const DOUBLE_PRESS_MS = 400;
 
 export function PlannedPairCard({ pair, plan }: { pair: PlannedPair; plan: SeasonPlan }) {
   const { t } = useWording();
@@ -38,6 +41,12 @@ export function PlannedPairCard({ pair, plan }: { pair: PlannedPair; plan: Seaso
     if (option) await saveDraft(setBox(draft, cock.id, option.value));
   }
 
+  async function forbidPair() {
+    await saveDraft(forbidCouple(draft, coupleIds));
+    // The button ignores presses meanwhile, so a double press cannot forbid the replacement hen too.
+    await delay(DOUBLE_PRESS_MS);
+  }
+
   return (
     <PairingCard
       pairing={pair}
@@ -60,7 +69,7 @@ export function PlannedPairCard({ pair, plan }: { pair: PlannedPair; plan: Seaso
             icon={Ban}
             label={t('planning.forbid')}
             spoken={`${t('planning.forbid')}: ${coupleName}`}
-            onPress={() => saveDraft(forbidCouple(draft, coupleIds))}
+            onPress={forbidPair}
           />
           <Button
             variant="secondary"
