@@ -2,6 +2,7 @@ import type { Services } from '@/context/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { camera } from './camera';
+import { keepCoveredScreensLaidOut } from './covered-screens';
 import { DateInput } from './date-input';
 import { deviceCalendar } from './device-calendar';
 import { files } from './files';
@@ -10,6 +11,8 @@ import { printer } from './printer';
 import { reminders } from './reminders';
 import { ReportPreview } from './report-preview';
 import { storage } from './storage';
+
+keepCoveredScreensLaidOut();
 
 export const browserServices: Services = {
   storage,
