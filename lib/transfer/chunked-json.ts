@@ -62,5 +62,11 @@ export function createChunkedJsonParser() {
     return root;
   }
 
-  return { pushText, finishParsing, getItemCount: () => items.length };
+  return {
+    pushText,
+    finishParsing,
+    getItemCount: () => items.length,
+    /** After a `SyntaxError`, whether it is in the item that follows the complete ones. */
+    isInsideItem: () => depth >= ITEM_DEPTH,
+  };
 }

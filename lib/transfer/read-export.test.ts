@@ -68,6 +68,13 @@ describe('refused files', () => {
       expect(await readRefusal(createSource(bytes.subarray(0, length)))).toMatch(/cut off or damaged/);
   });
 
+  test('names the record with a syntax error', async () => {
+    const text = createExportSource([bird, makeBird('DE 2')])
+      .bytes.toString()
+      .replace('"DE 2"', 'DE 2');
+    expect(await readRefusal(createSource(text))).toMatch(/record 2 is not valid JSON/);
+  });
+
   test('refuses Windows-1252 instead of corrupting its umlauts', async () => {
     expect(await readRefusal(createSource(Buffer.from(exportText, 'latin1')))).toMatch(/not UTF-8/);
   });

@@ -42,7 +42,8 @@ async function parseJson(content: Content, wording: Wording): Promise<unknown> {
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
     if (!hasAppId) throw new Refusal('transfer.errors.foreignFile');
-    throw new Refusal('transfer.errors.invalidJson', { position: parser.getItemCount() + 1 });
+    if (!parser.isInsideItem()) throw new Refusal('transfer.errors.invalidJson');
+    throw new Refusal('transfer.errors.invalidRecordJson', { position: parser.getItemCount() + 1 });
   }
 }
 

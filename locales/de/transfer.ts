@@ -145,7 +145,9 @@ export const transfer: typeof en.transfer = {
     notUtf8:
       'Diese Datei ist kein Export von Pedigeon: Sie ist kein UTF-8-Text. Falls Sie einen Export bearbeitet haben, speichern Sie ihn als UTF-8.',
     invalidJson:
-      'Dieser Export ist abgeschnitten oder beschädigt: Etwa ab Eintrag {{position}} ist er kein gültiges JSON. Kopieren oder exportieren Sie die Datei erneut.',
+      'Dieser Export ist abgeschnitten oder beschädigt: Er ist kein gültiges JSON. Kopieren oder exportieren Sie die Datei erneut.',
+    invalidRecordJson:
+      'Dieser Export ist abgeschnitten oder beschädigt: Eintrag {{position}} ist kein gültiges JSON. Kopieren oder exportieren Sie die Datei erneut.',
     newerFormat:
       'Diese Datei stammt aus einer neueren Version von Pedigeon. Bitte aktualisieren Sie die App, um sie zu importieren.',
     invalidHeader: 'Die Datei hat einen Fehler im Feld „{{field}}“: {{reason}}',

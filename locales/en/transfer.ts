@@ -136,8 +136,9 @@ export const transfer = {
       'This file is not a Pedigeon export or backup. Choose a .json or .zip file made by Pedigeon.',
     notUtf8:
       'This file is not a Pedigeon export: it is not UTF-8 text. If you edited an export, save it again as UTF-8.',
-    invalidJson:
-      'This export is cut off or damaged: it is not valid JSON near record {{position}}. Copy or export the file again.',
+    invalidJson: 'This export is cut off or damaged: it is not valid JSON. Copy or export the file again.',
+    invalidRecordJson:
+      'This export is cut off or damaged: record {{position}} is not valid JSON. Copy or export the file again.',
     newerFormat: 'This file was made by a newer version of Pedigeon. Please update the app to import it.',
     invalidHeader: 'The file has an error in the field “{{field}}”: {{reason}}',
     invalidRecord: 'Record {{position}} ({{record}}), field “{{field}}”: {{reason}}',
