@@ -15,9 +15,10 @@ import { dotted, linkedRing } from '@/lib/birds/labels';
 import { ringWithYear } from '@/lib/birds/ring';
 import { deleteRecord } from '@/lib/loft/action';
 import type { ShowResult } from '@/lib/records';
-import { saveResult } from '@/lib/shows/actions';
+import { saveResult, saveResultInSequence } from '@/lib/shows/actions';
 import { suggestClassName } from '@/lib/shows/classes';
 import { createResultInput, germanScaleSetting, resultFormSchema } from '@/lib/shows/forms';
+import { isJudged } from '@/lib/shows/grades';
 import { findShow, getShowOfResult } from '@/lib/shows/shows';
 import { message } from '@/lib/text/message';
 
@@ -31,11 +32,11 @@ interface ResultFormProps {
   birdId?: string;
   /** The show of a new result. */
   showId?: string;
-  /** Results to edit in sequence after this one is saved. */
+  /** Results to edit in sequence after this one is saved. Undefined outside a sequence. */
   queue?: readonly ShowResult[];
 }
 
-export function ResultForm({ result, birdId, showId, queue = [] }: ResultFormProps) {
+export function ResultForm({ result, birdId, showId, queue }: ResultFormProps) {
   const wording = useWording();
   const { t } = wording;
   const loft = useLoft();
@@ -56,7 +57,9 @@ export function ResultForm({ result, birdId, showId, queue = [] }: ResultFormPro
   useFollowing(form, 'showId', 'className', (id) => deriveClassName({ birdId: selectedBirdId, showId: id }));
 
   function openNextResult() {
-    const [nextResult, ...remainingResults] = compact(queue.map(({ id }) => loft.get('showResult', id)));
+    const [nextResult, ...remainingResults] = compact(
+      (queue ?? []).map(({ id }) => loft.get('showResult', id)),
+    );
     if (nextResult) showSheet(<ResultForm result={nextResult} queue={remainingResults} />);
   }
 
@@ -82,9 +85,11 @@ export function ResultForm({ result, birdId, showId, queue = [] }: ResultFormPro
           : t('shows.newResult')
       }
       form={form}
-      save={(values) => saveResult(result?.id, values)}
-      saveLabel={queue.length > 0 ? t('shows.saveAndContinue') : undefined}
-      done={(values) => t('shows.resultSaved', { ring: formatRing(values.birdId) })}
+      save={(values) => (queue ? saveResultInSequence : saveResult)(result?.id, values)}
+      saveLabel={queue?.length ? t('shows.saveAndContinue') : undefined}
+      done={(values) =>
+        t(isJudged(values) ? 'shows.resultSaved' : 'shows.entrySaved', { ring: formatRing(values.birdId) })
+      }
       onSaved={openNextResult}
       remove={
         result && { action: deleteRecord('showResult', result.id, message('shows.delete.resultTitle')) }

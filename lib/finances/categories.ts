@@ -7,7 +7,7 @@ import { searchKey } from '@/lib/text/compare';
 import { wordingIn, type Wording } from '@/lib/text/wording';
 import { LANGUAGES } from '@/locales';
 
-export const BUILT_IN_CATEGORIES = {
+const BUILT_IN_CATEGORIES = {
   income: ['birdSales', 'prizeMoney', 'other'],
   expense: [
     'feed',

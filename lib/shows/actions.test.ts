@@ -2,7 +2,7 @@ import { wordingIn } from '@/lib/text/wording';
 import { createResult } from '@/test/support/entry-records';
 import { openTestLoft } from '@/test/support/test-loft';
 
-import { deleteShow, enterBirds, saveResult, saveShow } from './actions';
+import { deleteShow, enterBirds, saveResult, saveResultInSequence, saveShow } from './actions';
 import { getShowOfResult, listShows } from './shows';
 
 async function createLoft() {
@@ -115,4 +115,11 @@ test('a derived show can be deleted', async () => {
   const { loft, run, show, importShow } = await createLoft();
   await run(deleteShow((await importShow()).id));
   expect(listShows(loft)).toEqual([show]);
+});
+
+test('saving an unchanged result in a sequence needs consent', async () => {
+  const { store, show, bird, commitResult, getResults } = await createLoft();
+  await commitResult(undefined);
+  const action = saveResultInSequence(getResults()[0].id, { showId: show.id, birdId: bird.id });
+  await expect(store.commit(action)).rejects.toThrow('shows.skip.title');
 });

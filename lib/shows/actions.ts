@@ -3,6 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import { ringWithYear } from '@/lib/birds/ring';
 import { changed, deletion, existing, newRecord, removed, upserted, type Action } from '@/lib/loft/action';
 import type { Loft } from '@/lib/loft/loft';
+import { sameContent } from '@/lib/loft/stamp';
 import type { Bird, FieldsOf, ShowResult } from '@/lib/records';
 import { searchKey } from '@/lib/text/compare';
 import { message, Refusal } from '@/lib/text/message';
@@ -107,4 +108,23 @@ export const saveResult =
         remarks: fields.remarks ?? unjudgedEntry?.remarks,
       }),
     ];
+  };
+
+/**
+ * `saveResult` for one step of a sequence of forms. Saving an unchanged result needs consent, so that a
+ * double press cannot skip a bird and shift the following grades by one.
+ */
+export const saveResultInSequence =
+  (id: string | undefined, fields: ResultFields): Action =>
+  (loft, context) => {
+    const previous = loft.get('showResult', id);
+    const records = saveResult(id, fields)(loft, context);
+    if (previous && records.every((record) => sameContent(previous, record))) {
+      context.confirm({
+        title: message('shows.skip.title', { ring: ringWithYear(existing(loft, 'bird', fields.birdId)) }),
+        body: [message('shows.skip.body')],
+        agree: message('shows.skip.agree'),
+      });
+    }
+    return records;
   };

@@ -32,6 +32,7 @@ export const shows: typeof en.shows = {
   addResult: 'Ergebnis hinzufügen',
   newResult: 'Neues Ergebnis',
   resultSaved: 'Ergebnis von {{ring}} gespeichert',
+  entrySaved: '{{ring}} ist gemeldet, noch ohne Ergebnis',
   recordResults: 'Bewertungen eintragen',
   saveAndContinue: 'Speichern, nächste Taube',
   open: '{{name}} öffnen',
@@ -63,6 +64,11 @@ export const shows: typeof en.shows = {
     showText: 'Wählen Sie die Tauben für diese Schau. Die Bewertungen tragen Sie später nach.',
     resultsTitle: 'Noch keine Ergebnisse',
     resultsText: 'Hier stehen Bewertungen, Preise und die Kritik des Preisrichters.',
+  },
+  skip: {
+    title: '{{ring}} überspringen?',
+    body: 'Für diese Taube haben Sie nichts eingetragen. Sie können die Bewertung später nachtragen.',
+    agree: 'Überspringen',
   },
   delete: {
     title: '{{name}} löschen?',

@@ -30,6 +30,7 @@ export const shows = {
   addResult: 'Add result',
   newResult: 'New result',
   resultSaved: 'Result of {{ring}} saved',
+  entrySaved: '{{ring}} is entered, with no result yet',
   recordResults: 'Record results',
   saveAndContinue: 'Save and go to next bird',
   open: 'Open {{name}}',
@@ -61,6 +62,11 @@ export const shows = {
     showText: 'Choose the birds that go to this show. Their grades can follow on the day.',
     resultsTitle: 'No show results yet',
     resultsText: 'Grades, awards and the judge’s remarks appear here.',
+  },
+  skip: {
+    title: 'Skip {{ring}}?',
+    body: 'You have entered nothing for this bird. Its result can follow later.',
+    agree: 'Skip bird',
   },
   delete: {
     title: 'Delete {{name}}?',
