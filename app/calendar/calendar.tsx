@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 
@@ -16,7 +16,7 @@ import { EmptyState } from '@/components/ui/states';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
-import { summarizeDay } from '@/lib/calendar/entries';
+import { listEntries, summarizeDay } from '@/lib/calendar/entries';
 import { buildAgenda, getFirstDay, listDays, shiftMonth, type Month } from '@/lib/calendar/month';
 import { monthOf, type Day } from '@/lib/time/day';
 
@@ -37,6 +37,7 @@ export function CalendarScreen() {
   const [selection, setSelection] = useState<Selection>();
   const { month, selectedDay } = selection ?? { month: monthOf(today), selectedDay: today };
   const days = listDays(month).map((date) => summarizeDay(loft, date));
+  const getEntries = memoize((date: Day) => listEntries(loft, date));
 
   const selectMonth = (nextMonth: Month) => setSelection({ month: nextMonth });
   const selectDay = (date: Day) => setSelection({ month: monthOf(date), selectedDay: date });
@@ -76,7 +77,14 @@ export function CalendarScreen() {
         keyOf={({ type, date, entryIndex }) => `${date} ${type} ${entryIndex}`}
         drawDistance={DRAW_DISTANCE_PX}
         kindOf={({ type }) => type}
-        renderItem={(row) => <AgendaItem row={row} loft={loft} onEventSaved={selectDay} />}
+        renderItem={(row) => (
+          <AgendaItem
+            row={row}
+            entry={getEntries(row.date)[row.entryIndex]}
+            loft={loft}
+            onEventSaved={selectDay}
+          />
+        )}
         empty={
           <EmptyState icon={CalendarDays} title={t('calendar.empty.title')} text={t('calendar.empty.text')}>
             <AddButton label={t('calendar.event.add')} form={eventForm} />

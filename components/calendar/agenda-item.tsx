@@ -14,7 +14,7 @@ import { useGo } from '@/hooks/use-go';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { dotted } from '@/lib/birds/labels';
-import { listEntries, type CalendarEntry } from '@/lib/calendar/entries';
+import type { CalendarEntry } from '@/lib/calendar/entries';
 import { formatEntryDetail, formatEntryTitle } from '@/lib/calendar/labels';
 import type { AgendaRow } from '@/lib/calendar/month';
 import type { Loft } from '@/lib/loft/loft';
@@ -74,10 +74,15 @@ function DayHeading({ date }: { date: Day }) {
   );
 }
 
-export function AgendaItem({ row, loft, onEventSaved }: { row: AgendaRow } & Omit<EntryCardProps, 'entry'>) {
+interface AgendaItemProps extends Omit<EntryCardProps, 'entry'> {
+  row: AgendaRow;
+  /** `undefined` on a day without entries. */
+  entry: CalendarEntry | undefined;
+}
+
+export function AgendaItem({ row, entry, loft, onEventSaved }: AgendaItemProps) {
   const { t } = useWording();
   if (row.type === 'heading') return <DayHeading date={row.date} />;
-  const entry = listEntries(loft, row.date)[row.entryIndex];
   if (entry) return <EntryCard loft={loft} entry={entry} onEventSaved={onEventSaved} />;
   return (
     <Text variant="muted" className="px-1">
