@@ -124,3 +124,17 @@ test('an own colour becomes predictable once it has genes', async ({ phone }) =>
   await phone.press('Save');
   await expect(phone.text('spread (sure) / spread (assumed)')).toBeVisible();
 });
+
+test('the bird form points out an impossible colour and still saves it', async ({ phone }) => {
+  const sire = makeCock('blue-bar');
+  const dam = makeHen('blue-bar');
+  const child = makeChild(sire, dam, 'blue-bar');
+  await phone.start({ records: [sire, dam, child] });
+  await phone.openBird('CHILD');
+  await phone.press('Edit');
+  await pickColour(phone, 'Colour variety', 'Black');
+  await expect(phone.text('The recorded parents cannot give this colour.')).toBeVisible();
+  await phone.press('Save');
+  await expect(phone.role('dialog')).toHaveCount(0);
+  expect((await phone.stored()).get('bird', child.id).colourId).toBe('black');
+});
