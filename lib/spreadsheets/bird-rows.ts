@@ -70,7 +70,7 @@ export function parseBirdRow(row: DataRow, context: ParseContext): BirdRow | und
     fields: {
       ringNumber: identity.ringNumber,
       ringYear: identity.ringYear,
-      sex: parseSex(row, context) ?? identity.sex ?? row.defaults.sex,
+      sex: parseSex(row, context) ?? details.tickedSex ?? identity.sex ?? row.defaults.sex,
       hatchDate: parseHatchDate(row, identity.ringYear, context),
       marked: details.marked,
       youngOverride: details.youngOverride,

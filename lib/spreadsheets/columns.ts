@@ -1,7 +1,9 @@
 import { recognizeHeading, type Field } from './headings';
 import { indexKeywords, toKeyword } from './keywords';
 import type { ProblemCause } from './problem';
+import { parseDefaults } from './sections';
 import type { Cell } from './sheet';
+import { parseBoolean } from './values/status';
 import { findBuiltInBreed } from './varieties';
 
 /** The program that wrote a sheet, where its values need a reading of their own. */
@@ -18,7 +20,14 @@ export interface Column {
 }
 
 const SAMPLE_COUNT = 5;
-const REPEATABLE_FIELDS: readonly Field[] = ['notes', 'labelledNote', 'departure', 'ringPrefix', 'ignored'];
+const REPEATABLE_FIELDS: readonly Field[] = [
+  'notes',
+  'labelledNote',
+  'departure',
+  'ringPrefix',
+  'sexTick',
+  'ignored',
+];
 
 /** Each dialect is identified by all keywords of one of its lists. */
 const SIGNATURES: [Dialect, string[]][] = [
@@ -123,6 +132,15 @@ function assignStrainAsBreed(columns: Column[]): void {
   if (breedCount > strain.samples.length / 2) strain.field = 'breed';
 }
 
+/** Paper forms have the columns `1,0` and `0,1`, with a tick in one of them. */
+function assignSexTicks(columns: Column[]): void {
+  for (const column of columns) {
+    const { field, heading, samples } = column;
+    const holdsTicks = samples.every((text) => parseBoolean(text) !== undefined);
+    if (field === 'labelledNote' && parseDefaults(heading)?.sex && holdsTicks) column.field = 'sexTick';
+  }
+}
+
 /** Excel replaces ♂ and ♀ with question marks when it saves a CSV file as Windows-1252. */
 function flagLostSexSymbols(columns: Column[], dataRows: readonly Cell[][]): void {
   const column = findField(columns, 'sex');
@@ -145,6 +163,7 @@ export function detectColumns(headings: readonly string[], dataRows: readonly Ce
   resolveRepeatedFields(columns);
   assignRingPrefixes(columns);
   assignStrainAsBreed(columns);
+  assignSexTicks(columns);
   flagLostSexSymbols(columns, dataRows);
   return columns;
 }

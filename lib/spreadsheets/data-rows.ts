@@ -104,7 +104,8 @@ export async function extractDataRows(
   let sections: Defaults[] = [];
 
   function visitRow(cells: Cell[], rowIndex: number) {
-    const [firstCell, secondCell] = cells.filter(hasText);
+    const filledCells = cells.filter(hasText);
+    const [firstCell] = filledCells;
     if (rowIndex === headerIndex || !firstCell) return;
     const location = { sheetName: sheet.name, rowNumber: rowIndex + 1 };
     const report = createReporter(problems, location);
@@ -120,9 +121,9 @@ export async function extractDataRows(
     // The app's own export holds nothing but birds, and every value is meant literally.
     if (dialect === 'pedigeon' && !isTitle) return dataRows.push(row);
 
-    const value = firstCell.text;
-    const isLoneCell = !secondCell && columns.length > 1;
-    const section = isLoneCell && (isTitle ? parseTableDefaults(table, value) : parseDefaults(value));
+    const value = isTitle ? filledCells.map(({ text }) => text).join(' ') : firstCell.text;
+    const isLoneCell = filledCells.length === 1 && columns.length > 1;
+    const section = isTitle ? parseTableDefaults(table, value) : isLoneCell && parseDefaults(value);
     if (section) {
       sections = enterSection(sections, section);
       return report('sectionHeading', { value });

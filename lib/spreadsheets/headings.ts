@@ -14,6 +14,7 @@ export const FIELDS = [
   'mother',
   'motherYear',
   'parents',
+  'sexTick',
   'status',
   'departure',
   'inFlock',

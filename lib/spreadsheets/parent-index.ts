@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { runsOf } from '@/lib/text/compare';
 
@@ -9,19 +9,14 @@ import type { ParentReference } from './row-identity';
 const toExactKey = (ring: string): string => runsOf(ring).join(' ') || ring;
 
 /** Excel drops the leading zeros of a number. */
-const toLooseRuns = (ring: string): string[] => runsOf(ring).map((run) => run.replace(/^0+(?=\d)/, ''));
+const toLooseKey = (runs: string[]): string => runs.join(' ').replace(/\b0+(?=\d)/g, '');
 
-/** The other ways in which breeders write a ring: its last parts, with its year, without spaces, or by name. */
+/** The other ways in which breeders name a bird: the last parts of its ring, no spaces, or its name. */
 function createLooseKeys({ bird, row }: Draft): Set<string> {
-  const runs = toLooseRuns(bird.ringNumber);
-  const endings = runs.map((_, start) => runs.slice(start).join(' '));
-  const years = [bird.ringYear, bird.ringYear % 100];
-  const withYear = endings.flatMap((ending) =>
-    years.flatMap((year) => [`${ending} ${year}`, `${year} ${ending}`]),
-  );
-  const unspaced = toLooseRuns(runsOf(bird.ringNumber).join('')).join(' ');
-  const name = row ? toLooseRuns(getCell(row.source, 'name').text).join(' ') : '';
-  return new Set([...endings, ...withYear, unspaced, name]);
+  const runs = runsOf(bird.ringNumber);
+  const endings = runs.map((_, start) => runs.slice(start));
+  const name = row ? getCell(row.source, 'name').text : '';
+  return new Set([...endings, runsOf(runs.join('')), runsOf(name)].map(toLooseKey));
 }
 
 function addToIndex(index: Map<string, Draft[]>, key: string, draft: Draft): void {
@@ -38,25 +33,33 @@ const filterByYear = (drafts: Draft[] = [], year: number | undefined): Draft[] =
 export function createParentIndex() {
   const byRowId = new Map<string, Draft[]>();
   const byExactKey = new Map<string, Draft[]>();
-  const bySerial = new Map<string, Draft[]>();
-  const getLooseKeys = memoize(createLooseKeys);
+  const byLooseKey = new Map<string, Draft[]>();
+
+  /** `AB 123/24` and `24 AB 123` can both mean `AB 123` of 2024. */
+  function findWithYearRun(runs: string[], yearRun = ''): Draft[] {
+    if (!/^(19|20)?\d\d$/.test(yearRun)) return [];
+    return (byLooseKey.get(toLooseKey(runs)) ?? []).filter(({ bird }) =>
+      String(bird.ringYear).endsWith(yearRun),
+    );
+  }
+
   return {
     add(draft: Draft): void {
-      const { bird, row } = draft;
-      addToIndex(byExactKey, toExactKey(bird.ringNumber), draft);
-      addToIndex(bySerial, toLooseRuns(bird.ringNumber).at(-1) ?? '', draft);
-      if (!row) return;
-      addToIndex(byRowId, getCell(row.source, 'rowId').text, draft);
-      addToIndex(bySerial, toLooseRuns(getCell(row.source, 'name').text).at(-1) ?? '', draft);
+      addToIndex(byExactKey, toExactKey(draft.bird.ringNumber), draft);
+      for (const key of createLooseKeys(draft)) addToIndex(byLooseKey, key, draft);
+      if (draft.row) addToIndex(byRowId, getCell(draft.row.source, 'rowId').text, draft);
     },
     findByRowId: ({ text }: ParentReference): Draft[] => byRowId.get(text) ?? [],
     findExact: ({ ring, year }: ParentReference): Draft[] =>
       filterByYear(byExactKey.get(toExactKey(ring)), year),
     findLoose({ ring, year }: ParentReference): Draft[] {
-      const runs = toLooseRuns(ring);
-      // The serial is the last run, or the one before a trailing year.
-      const candidates = new Set(runs.slice(-2).flatMap((run) => filterByYear(bySerial.get(run), year)));
-      return [...candidates].filter((draft) => getLooseKeys(draft).has(runs.join(' ')));
+      const runs = runsOf(ring);
+      const drafts = uniq([
+        ...(byLooseKey.get(toLooseKey(runs)) ?? []),
+        ...findWithYearRun(runs.slice(1), runs[0]),
+        ...findWithYearRun(runs.slice(0, -1), runs.at(-1)),
+      ]);
+      return filterByYear(drafts, year);
     },
   };
 }

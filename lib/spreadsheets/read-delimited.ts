@@ -43,15 +43,23 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.includes(' "') ? text.replace(quotedField, '$1$2') : text;
 }
 
+/** Two unescaped ditto marks are valid CSV, and merge everything between them into one cell. */
+function findMergedRowIndex(data: string[][], delimiter: string): number {
+  const isBoundary = (character?: string) => character === delimiter || character === '\n';
+  const spansRows = (value: string) =>
+    isBoundary(value[0]) && isBoundary(value.at(-1)) && value.includes('\n') && value.includes(delimiter);
+  return data.findIndex((values) => values.some(spansRows));
+}
+
 export async function readDelimited(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
   // Pigeon Planner ends rows with CR CR LF on Windows.
   const text = decodeText(bytes).replace(/\r*\n|\r/g, '\n');
   const delimiter = chooseDelimiter(text);
   const { data, errors } = Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), { delimiter });
-  // An unbalanced quote merges the following rows into one cell.
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError)
-    throw new Refusal('spreadsheets.errors.unbalancedQuote', { row: (quoteError.row ?? 0) + 1 });
+  const quoteErrorIndex =
+    errors.find(({ type }) => type === 'Quotes')?.row ?? findMergedRowIndex(data, delimiter);
+  if (quoteErrorIndex >= 0)
+    throw new Refusal('spreadsheets.errors.unbalancedQuote', { row: quoteErrorIndex + 1 });
 
   const rows: Cell[][] = [];
   await inSlices(data, (values) => rows.push(toCells(values)), onProgress);

@@ -164,6 +164,11 @@ describe('refusals', () => {
     });
   });
 
+  test('refuses unescaped ditto marks that would merge two rows', async () => {
+    const lines = ['Ring;Breed;Year', 'A 1;Lahore;2024', 'A 2;";2024', 'A 3;";2024'];
+    await expect(analyzeFile(lines)).rejects.toMatchObject({ params: { row: 3 } });
+  });
+
   test('refuses an oversized file without reading it', async () => {
     const read = jest.fn();
     await expect(readSheets({ name: 'large', size: 20_000_001, read })).rejects.toMatchObject({

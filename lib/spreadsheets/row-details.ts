@@ -1,3 +1,4 @@
+import type { Sex } from '@/lib/records';
 import { MAX_LINE } from '@/lib/records/fields';
 import type { Day } from '@/lib/time/day';
 
@@ -7,6 +8,7 @@ import { indexKeywords, toKeyword } from './keywords';
 import { splitParents } from './row-identity';
 import type { Cell } from './sheet';
 import { parseDate, type DateContext } from './values/date';
+import { parseSexText } from './values/sex';
 import {
   parseBoolean,
   parseLeadingStatus,
@@ -17,6 +19,7 @@ import {
 
 /** The values of the columns whose text goes into the notes when it cannot be interpreted completely. */
 export interface RowDetails {
+  tickedSex?: Sex;
   status?: Status;
   greyedAt?: Day;
   arrivedOn?: Day;
@@ -81,6 +84,11 @@ function applyCell(
     case 'visible':
       if (parseBoolean(text) === false) mergeStatus(details, 'ancestorOnly');
       return parseBoolean(text) !== undefined;
+    case 'sexTick': {
+      const sex = parseBoolean(text) ? parseSexText(column.heading) : undefined;
+      details.tickedSex ??= sex;
+      return parseBoolean(text) === false || (sex !== undefined && sex === details.tickedSex);
+    }
     case 'marked':
       details.marked = parseBoolean(text);
       return details.marked !== undefined;

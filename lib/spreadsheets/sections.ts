@@ -28,7 +28,8 @@ export function parseDefaults(text: string): Defaults | undefined {
   if (sex === 'cock' || sex === 'hen') return { sex };
   const status = parseStatus(label);
   if (status && status !== 'inFlock') return { status };
-  return findBuiltInBreed(label) ? { breed: label } : undefined;
+  const breed = label.replace(/^(rasse|breed):? +/i, '');
+  return findBuiltInBreed(breed) ? { breed } : undefined;
 }
 
 /** Sections nest: a new year ends the earlier year and every section that began inside it. */

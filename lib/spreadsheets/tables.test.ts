@@ -74,6 +74,14 @@ describe('columns', () => {
     expect(rings).toEqual(['D AB 007']);
   });
 
+  test('a tick under 1,0 or 0,1 gives the sex', async () => {
+    const { birds } = await planFile(['Ring;Jahr;1,0;0,1', 'A 1;2024;x;', 'A 2;2024;;x']);
+    expect(birds).toMatchObject([
+      { sex: 'cock', notes: '' },
+      { sex: 'hen', notes: '' },
+    ]);
+  });
+
   test('a repeated heading is reported', async () => {
     const { problems } = await planFile(['Ring;Jahr;Ring', 'A 1;2024;A 2']);
     expect(problems).toEqual(['1 repeatedColumn']);
@@ -133,6 +141,11 @@ describe('rows', () => {
   test('the year in the title of a flock list is not a ring year', async () => {
     const { problems } = await planFile(['Bestand 2024', 'Ring;Farbe', 'A 1;rot']);
     expect(problems).toEqual(['3 missingYear']);
+  });
+
+  test('a breed above the header applies to the list', async () => {
+    const { birds } = await planFile(['Rasse:;Lahore', 'Ring;Jahr', 'A 1;2024']);
+    expect(birds).toMatchObject([{ breed: 'Lahore' }]);
   });
 
   test('a ditto mark repeats the cell above', async () => {

@@ -94,6 +94,7 @@ export const spreadsheets: typeof en.spreadsheets = {
     mother: 'Mutter',
     motherYear: 'Jahrgang der Mutter',
     parents: 'Vater × Mutter',
+    sexTick: 'Kreuz für das Geschlecht der Überschrift',
     status: 'Status',
     departure: 'Abgang am',
     inFlock: 'Im Bestand (ja oder nein)',

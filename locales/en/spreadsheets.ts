@@ -84,6 +84,7 @@ export const spreadsheets = {
     mother: 'Mother',
     motherYear: 'Mother’s year',
     parents: 'Father × mother',
+    sexTick: 'Tick for the sex in the heading',
     status: 'Status',
     departure: 'Left on',
     inFlock: 'In the flock (yes or no)',

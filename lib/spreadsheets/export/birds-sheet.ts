@@ -1,16 +1,19 @@
+import { memoize } from 'es-toolkit';
+
 import { breedName, colourName } from '@/lib/catalogue';
 import type { Loft } from '@/lib/loft/loft';
 import type { Bird } from '@/lib/records';
 import { naturalKey } from '@/lib/text/compare';
+import type { TextKey } from '@/lib/text/message';
 import type { Wording } from '@/lib/text/wording';
 
 import type { Field } from '../headings';
 import { defineColumn, defineDateColumn, type ExportSheet } from './export-sheet';
 
-function formatStatus(bird: Bird, { t }: Wording): string {
-  if (bird.ancestorOnly) return t('birds.ancestorOnly');
-  if (!bird.greyed) return t('spreadsheets.export.inFlock');
-  return bird.departureReason ? t(`movements.reasons.${bird.departureReason}`) : t('birds.left');
+function getStatusKey(bird: Bird): TextKey {
+  if (bird.ancestorOnly) return 'birds.ancestorOnly';
+  if (!bird.greyed) return 'spreadsheets.export.inFlock';
+  return bird.departureReason ? `movements.reasons.${bird.departureReason}` : 'birds.left';
 }
 
 function formatAgeClass({ youngOverride }: Bird, { t }: Wording): string | undefined {
@@ -20,6 +23,8 @@ function formatAgeClass({ youngOverride }: Bird, { t }: Wording): string | undef
 /** The importer reads every column of this sheet back. Parents carry their years, since rings repeat. */
 export function defineBirdsSheet(loft: Loft, wording: Wording): ExportSheet<Bird> {
   const { t, language } = wording;
+  // An i18next lookup is too slow to repeat for every row.
+  const translate = memoize((key: TextKey) => wording.say({ key }));
   const getHeading = (field: Field) => t(`spreadsheets.fields.${field}`);
   return {
     name: t('spreadsheets.export.sheets.birds'),
@@ -28,7 +33,9 @@ export function defineBirdsSheet(loft: Loft, wording: Wording): ExportSheet<Bird
     columns: [
       defineColumn(getHeading('ring'), 18, (bird) => bird.ringNumber),
       defineColumn(getHeading('year'), 8, (bird) => bird.ringYear),
-      defineColumn(getHeading('sex'), 10, ({ sex }) => (sex === 'unknown' ? undefined : t(`sex.${sex}`))),
+      defineColumn(getHeading('sex'), 10, ({ sex }) =>
+        sex === 'unknown' ? undefined : translate(`sex.${sex}`),
+      ),
       defineDateColumn(getHeading('hatchDate'), (bird) => bird.hatchDate),
       defineColumn(getHeading('breed'), 26, (bird) => breedName(loft, bird.breedId, language)),
       defineColumn(getHeading('colour'), 26, (bird) => colourName(loft, bird.colourId, language)),
@@ -39,7 +46,7 @@ export function defineBirdsSheet(loft: Loft, wording: Wording): ExportSheet<Bird
       defineColumn(getHeading('marked'), 8, (bird) =>
         bird.marked ? t('spreadsheets.export.yes') : undefined,
       ),
-      defineColumn(getHeading('status'), 14, (bird) => formatStatus(bird, wording)),
+      defineColumn(getHeading('status'), 14, (bird) => translate(getStatusKey(bird))),
       defineDateColumn(getHeading('departure'), (bird) => (bird.greyed ? bird.greyedAt : undefined)),
       defineDateColumn(getHeading('arrivedOn'), (bird) => bird.arrivedOn),
       defineColumn(getHeading('ageClass'), 10, (bird) => formatAgeClass(bird, wording)),

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { linkedRing } from '@/lib/birds/labels';
 import { pairName } from '@/lib/breeding/labels';
 import { formatCategory } from '@/lib/finances/categories';
@@ -132,6 +134,7 @@ export function defineShowsSheet(loft: Loft, wording: Wording): ExportSheet<Show
 
 export function defineHealthSheet(loft: Loft, wording: Wording): ExportSheet<HealthEntry> {
   const { t } = wording;
+  const formatKind = memoize((kind: HealthEntry['kind']) => t(`health.kinds.${kind}`));
   return {
     name: t('spreadsheets.export.sheets.health'),
     items: loft.all('healthEntry'),
@@ -139,7 +142,7 @@ export function defineHealthSheet(loft: Loft, wording: Wording): ExportSheet<Hea
     columns: [
       defineDateColumn(t('common.date'), (entry) => entry.date),
       ...defineBirdColumns(loft, wording, 'bird', (entry: HealthEntry) => entry.birdId),
-      defineColumn(t('health.fields.kind'), 14, (entry) => t(`health.kinds.${entry.kind}`)),
+      defineColumn(t('health.fields.kind'), 14, (entry) => formatKind(entry.kind)),
       defineColumn(t('health.fields.product'), 26, (entry) => entry.product),
       defineColumn(t('health.fields.dose'), 14, (entry) => entry.dose),
       defineColumn(t('health.fields.batch'), 14, (entry) => entry.batch),
