@@ -49,8 +49,7 @@ function formatVariety(variety: Variety | undefined, nameInFile = ''): string | 
   return isEnglish ? variety.en : variety.de;
 }
 
-function listBirds({ newBirds, records }: ImportPlan) {
-  const loft = loftOf(records);
+function listBirds({ newBirds, loftAfter: loft }: ImportPlan) {
   const birds = newBirds.map(({ bird, row }) => ({
     ring: bird.ringNumber,
     year: bird.ringYear,

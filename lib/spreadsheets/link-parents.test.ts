@@ -30,6 +30,11 @@ test.each(['TR 310', '22 TR 310', '310', 'TR 310/22', 'D922TR310'])(
   },
 );
 
+test('B 122 is no short form of B 1/22', async () => {
+  const { birds } = await planRows(['C 1;2024;;B 122;', 'B 1/22;2022;m;;']);
+  expect(birds[0].father).toBe('B 122');
+});
+
 test('a parent whose leading zeros Excel has dropped is linked', async () => {
   const { birds } = await planRows(['C 1;2024;;;47', '0047;2022;w;;']);
   expect(birds).toMatchObject([{ mother: '0047' }, {}]);

@@ -16,7 +16,9 @@ function createLooseKeys({ bird, row }: Draft): Set<string> {
   const runs = runsOf(bird.ringNumber);
   const endings = runs.map((_, start) => runs.slice(start));
   const name = row ? getCell(row.source, 'name').text : '';
-  return new Set([...endings, runsOf(runs.join('')), runsOf(name)].map(toLooseKey));
+  // Without separators, a short ring such as `3-12` would equal another ring.
+  const unspaced = runs.length > 3 ? [runs.join('')] : [];
+  return new Set([...endings, unspaced, runsOf(name)].map(toLooseKey));
 }
 
 function addToIndex(index: Map<string, Draft[]>, key: string, draft: Draft): void {
@@ -56,6 +58,7 @@ export function createParentIndex() {
       const runs = runsOf(ring);
       const drafts = uniq([
         ...(byLooseKey.get(toLooseKey(runs)) ?? []),
+        ...(byLooseKey.get(ring) ?? []),
         ...findWithYearRun(runs.slice(1), runs[0]),
         ...findWithYearRun(runs.slice(0, -1), runs.at(-1)),
       ]);
