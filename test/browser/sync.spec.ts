@@ -25,6 +25,14 @@ const isEmulatorUrl = ({ port }: URL) =>
 const goOffline = ({ page }: Phone) => page.route(isEmulatorUrl, (route) => route.abort());
 const goOnline = ({ page }: Phone) => page.unroute(isEmulatorUrl);
 const toggleMark = (phone: Phone) => phone.row('QA 1').getByTestId('ring').tap();
+const readStoredBird = async (phone: Phone) => (await phone.stored()).get('bird', BIRD.id);
+
+async function fillBirdForm(phone: Phone, values: Record<string, string>) {
+  await phone.tab('Birds');
+  await phone.openBird('QA 1');
+  await phone.press('Edit');
+  await phone.fill(values);
+}
 
 async function openSettings(phone: Phone, start?: Start) {
   await phone.start({ online: true, today: 'real', ...start });
@@ -73,10 +81,7 @@ test('an offline edit survives a reload and arrives later', async ({ phone, tabl
 test('notes typed offline can be restored after a later mark overwrote them', async ({ phone, tablet }) => {
   await connectDevices(phone, tablet);
   await goOffline(phone);
-  await Promise.all([phone.tab('Birds'), tablet.tab('Birds')]);
-  await phone.openBird('QA 1');
-  await phone.press('Edit');
-  await phone.fill({ Notes: 'Limps' });
+  await Promise.all([fillBirdForm(phone, { Notes: 'Limps' }), tablet.tab('Birds')]);
   await phone.press('Save');
   await expect(phone.toast).toContainText('saved');
   await Promise.all([tablet.page.waitForResponse(/documents:commit/), toggleMark(tablet)]);
@@ -87,9 +92,16 @@ test('notes typed offline can be restored after a later mark overwrote them', as
   await phone.choose(/Limps/);
   await phone.press('Keep what is chosen');
   await expect(phone.text('Everything is settled')).toBeVisible();
-  await expect
-    .poll(async () => (await tablet.stored()).get('bird', BIRD.id))
-    .toMatchObject({ notes: 'Limps', marked: true });
+  await expect.poll(() => readStoredBird(tablet)).toMatchObject({ notes: 'Limps', marked: true });
+});
+
+test('a form that was open during a remote edit does not revert it', async ({ phone, tablet }) => {
+  await connectDevices(phone, tablet);
+  await Promise.all([fillBirdForm(phone, { Notes: 'Limps' }), fillBirdForm(tablet, { Origin: 'Own loft' })]);
+  await tablet.press('Save');
+  await expect.poll(() => readStoredBird(phone)).toMatchObject({ origin: 'Own loft' });
+  await phone.press('Save');
+  await expect.poll(() => readStoredBird(tablet)).toMatchObject({ notes: 'Limps', origin: 'Own loft' });
 });
 
 test('a refused sign-in shows the error and leaves sync off', async ({ phone }) => {
@@ -120,7 +132,7 @@ test('with sync off, the receipt is verified under one lasting sign-in and Fires
 test('the code can be copied and printed without Full Access', async ({ phone, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const code = formatCode(await enableSync(phone, { access: 'expired' }));
-  await phone.press('Show sync code', 'Copy');
+  await phone.press(/Show sync code/, 'Copy');
   await expect.poll(() => phone.page.evaluate(() => navigator.clipboard.readText())).toBe(code);
   await phone.press('Print');
   await expect(phone.page.frameLocator('#print-frame').getByText(code)).toBeAttached();
@@ -132,7 +144,7 @@ test('after a replacement, the other device refuses the old code and accepts the
 }) => {
   await connectDevices(phone, tablet);
   const oldCode = await readSyncCode(phone);
-  await phone.press('Show sync code', 'Replace code');
+  await phone.press(/Show sync code/, 'Replace code');
   await phone.role('dialog', 'Replace the sync code?').getByRole('button', { name: 'Replace code' }).tap();
   await expect(phone.page.getByTestId('sync-code')).not.toHaveText(oldCode);
   const newCode = await phone.page.getByTestId('sync-code').textContent();

@@ -71,7 +71,7 @@ describe('mutation test', () => {
   async function findWronglyAllowedCase(rules) {
     const projectId = 'demo-mutant';
     await (await initializeTestEnvironment({ projectId, firestore: { host, port, rules } })).cleanup();
-    for (const ruleCase of RULE_CASES.filter(({ isAllowed }) => !isAllowed).reverse()) {
+    for (const ruleCase of RULE_CASES.filter(({ isAllowed }) => !isAllowed)) {
       if (await isRequestAllowed(projectId, ruleCase)) return ruleCase.name;
     }
   }

@@ -12,7 +12,7 @@ export async function startNewCloudCopy(phone: Phone) {
 }
 
 export async function readSyncCode(phone: Phone) {
-  await phone.press('Show sync code');
+  await phone.press(/Show sync code/);
   const code = await phone.page.getByTestId('sync-code').textContent();
   await phone.press('Close');
   return code!;

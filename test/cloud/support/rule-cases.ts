@@ -88,7 +88,6 @@ const CALLERS: Caller[] = ['owner', 'other user', 'signed out'];
 const DURING_DELETION = { [RECORD_PATH]: RECORD, [MARKER_PATH]: MARKER };
 
 export const RULE_CASES: RuleCase[] = [
-  ...CALLERS.flatMap((caller) => TARGETS.flatMap((target) => buildAccessCases(caller, target))),
   ...CALLERS.flatMap((caller): RuleCase[] => [
     {
       name: `${caller}: delete a record after the deletion marker`,
@@ -154,4 +153,6 @@ export const RULE_CASES: RuleCase[] = [
     {},
     MARKER_PATH,
   ),
+
+  ...TARGETS.flatMap((target) => CALLERS.flatMap((caller) => buildAccessCases(caller, target))),
 ];
