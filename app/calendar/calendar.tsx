@@ -1,6 +1,7 @@
 import { memoize, sumBy } from 'es-toolkit';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
+import { FlatList, View } from 'react-native';
 
 import { AgendaItem } from '@/components/calendar/agenda-item';
 import { MarkerLegend } from '@/components/calendar/entry-marker';
@@ -10,7 +11,6 @@ import { MonthGrid } from '@/components/calendar/month-grid';
 import { MonthNavigation } from '@/components/calendar/month-navigation';
 import { TodayButton } from '@/components/calendar/today-button';
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
-import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useLoft } from '@/hooks/use-loft';
@@ -20,8 +20,9 @@ import { listEntries, summarizeDay } from '@/lib/calendar/entries';
 import { buildAgenda, getFirstDay, listDays, shiftMonth, type Month } from '@/lib/calendar/month';
 import { monthOf, type Day } from '@/lib/time/day';
 
-/** The grid fills most of the screen, so the default would draw a busy month far beyond the visible rows. */
-const DRAW_DISTANCE_PX = 100;
+const INITIAL_ROW_COUNT = 8;
+/** The rendered area, in screen heights. */
+const WINDOW_SIZE = 2;
 
 interface Selection {
   month: Month;
@@ -57,9 +58,11 @@ export function CalendarScreen() {
         </>
       }
     >
-      <List
-        header={
-          <>
+      {/* Unlike FlashList, FlatList subtracts the tall header from the area that it fills with rows. */}
+      <FlatList
+        contentContainerClassName="px-4 pb-24"
+        ListHeaderComponent={
+          <View className="gap-3 py-3">
             <MonthNavigation month={month} onChange={selectMonth} />
             <MonthGrid
               month={month}
@@ -71,21 +74,22 @@ export function CalendarScreen() {
             />
             <MarkerLegend />
             <LinkPanel />
-          </>
+          </View>
         }
-        items={buildAgenda(days, selectedDay)}
-        keyOf={({ type, date, entryIndex }) => `${date} ${type} ${entryIndex}`}
-        drawDistance={DRAW_DISTANCE_PX}
-        kindOf={({ type }) => type}
-        renderItem={(row) => (
-          <AgendaItem
-            row={row}
-            entry={getEntries(row.date)[row.entryIndex]}
-            loft={loft}
-            onEventSaved={selectDay}
-          />
+        data={buildAgenda(days, selectedDay)}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        renderItem={({ item: row }) => (
+          <View className="pb-2">
+            <AgendaItem
+              row={row}
+              entry={getEntries(row.date)[row.entryIndex]}
+              loft={loft}
+              onEventSaved={selectDay}
+            />
+          </View>
         )}
-        empty={
+        ListEmptyComponent={
           <EmptyState icon={CalendarDays} title={t('calendar.empty.title')} text={t('calendar.empty.text')}>
             <AddButton label={t('calendar.event.add')} form={eventForm} />
           </EmptyState>

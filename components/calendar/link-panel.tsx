@@ -1,5 +1,4 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -49,7 +48,7 @@ export function LinkPanel() {
       {title === undefined ? (
         <Button
           variant="secondary"
-          icon={CalendarSync}
+
           label={t('calendar.link.action')}
           onPress={chooseCalendar}
         />

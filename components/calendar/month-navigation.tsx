@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
+import { CappedText } from '@/components/ui/capped-text';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { openSheet } from '@/components/ui/sheet-stack';
@@ -67,9 +68,15 @@ export function MonthNavigation({ month, onChange }: MonthControlProps) {
         onPress={pickMonth}
         className="min-h-11 flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
       >
-        <Text variant="figure" aria-live="polite" className="shrink text-center">
+        <CappedText
+          fontSize={18}
+          maxScale={1.7}
+          variant="figure"
+          aria-live="polite"
+          className="shrink text-center"
+        >
           {day(getFirstDay(month), 'monthYear')}
-        </Text>
+        </CappedText>
         <Icon icon={ChevronDown} tone="muted-foreground" size={18} />
       </Pressable>
       <IconButton
