@@ -43,10 +43,13 @@ describe('ring year', () => {
     expect(birds).toMatchObject([{ ringNumber: '88 / 20', ringYear: 2024 }]);
   });
 
-  test.each(['24', "'24", '2024.0', '2.024', '24er', '２０２４'])('can be written %s', async (text) => {
-    const { birds } = await planFile(['Ring;Year', `A 1;${text}`]);
-    expect(birds).toMatchObject([{ ringYear: 2024 }]);
-  });
+  test.each(['24', "'24", '2024.0', '2.024', '2.024E+03', '24er', '２０２４'])(
+    'can be written %s',
+    async (text) => {
+      const { birds } = await planFile(['Ring;Year', `A 1;${text}`]);
+      expect(birds).toMatchObject([{ ringYear: 2024 }]);
+    },
+  );
 
   test.each(['19.5.23', '2023', 'Mai 2023'])('follows the hatch date %s', async (text) => {
     const { birds } = await planFile(['Ring;Schlupf', `A 1;${text}`]);
@@ -94,6 +97,7 @@ describe('sex', () => {
     ['1.0', '0.1'],
     ['1', '0,1'],
     ['1/0', '0/1'],
+    ['1E+00', '1E-01'],
     ['♂', '♀\ufe0f'],
     ['Täuber', 'TAEUBIN'],
     ['m', 'w'],

@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 import { Refusal } from '@/lib/text/message';
-import { inSlices, type OnProgress } from '@/lib/time/slices';
+import { breathe, inSlices, type OnProgress } from '@/lib/time/slices';
 
 import { countRecognizedFields } from './headings';
 import { normalizeText, type Cell, type Sheet } from './sheet';
@@ -54,6 +54,7 @@ function findMergedRowIndex(data: string[][], delimiter: string): number {
 export async function readDelimited(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
   // Pigeon Planner ends rows with CR CR LF on Windows.
   const text = decodeText(bytes).replace(/\r*\n|\r/g, '\n');
+  await breathe();
   const delimiter = chooseDelimiter(text);
   const { data, errors } = Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), { delimiter });
   const quoteErrorIndex =

@@ -25,6 +25,10 @@ export const EMPTY_CELL: Cell = { text: '' };
 
 export const hasText = (cell: Cell): boolean => cell.text !== '';
 
+/** `2.024E+03` becomes `2024`. Other text is returned unchanged. */
+export const expandExponent = (text: string): string =>
+  /^\d(\.\d+)?E[+-]\d+$/i.test(text) ? String(Number(text)) : text;
+
 const NON_PRINTABLE_ASCII = /[^ -~]/;
 const INVISIBLE_CHARACTERS = /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\ufeff]/g;
 

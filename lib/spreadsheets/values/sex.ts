@@ -1,7 +1,7 @@
 import type { Sex } from '@/lib/records';
 
 import { indexKeywords, toKeyword } from '../keywords';
-import { hasText, type Cell } from '../sheet';
+import { expandExponent, hasText, type Cell } from '../sheet';
 
 /** The meanings that programs give to bare digits in a sex column. */
 export const SEX_CODINGS = ['cock0Hen1', 'cock1Hen0', 'cock1Hen2'] as const;
@@ -31,7 +31,7 @@ const COUNT_NOTATIONS: [RegExp, Sex][] = [
 const DIGIT_CODE = /^([0-3])(?:[,.]0)?$/;
 
 /** A number format can display 0.1 as `0`. */
-const getSexText = (cell: Cell): string => (cell.number === 0.1 ? '0.1' : cell.text);
+const getSexText = (cell: Cell): string => (cell.number === 0.1 ? '0.1' : expandExponent(cell.text));
 
 const parseSpelling = (text: string): Sex | undefined =>
   COUNT_NOTATIONS.find(([pattern]) => pattern.test(text))?.[1] ?? SEXES_BY_KEYWORD.get(toKeyword(text));
@@ -59,7 +59,8 @@ export function analyzeSexColumn(cells: readonly Cell[], coding?: SexCoding): Se
   // Excel turns 1,0 into 1, which is a cock wherever 0,1 is a hen.
   const usesCounts = texts.some((text) => /\d/.test(text) && parseSexText(text) === 'hen');
   // A stray digit among words is a fault of its row, and no reason to ask.
-  const hasMostlyCodes = cells.filter(({ text }) => getCode(text)).length >= cells.filter(hasText).length / 2;
+  const hasMostlyCodes =
+    cells.filter((cell) => getCode(getSexText(cell))).length >= cells.filter(hasText).length / 2;
   const usesCodes =
     !usesCounts && hasMostlyCodes && texts.some((text) => getCode(text) && !parseSexText(text));
   // Beside W for Weibchen, H would be Hahn and not hen.

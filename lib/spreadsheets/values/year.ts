@@ -2,7 +2,7 @@ import { runsOf } from '@/lib/text/compare';
 import { fullYear } from '@/lib/text/typed';
 import { yearOf } from '@/lib/time/day';
 
-import type { Cell } from '../sheet';
+import { expandExponent, type Cell } from '../sheet';
 
 export const MIN_YEAR = 1900;
 /** Two digits that would give an earlier year are more likely a club or serial number. */
@@ -15,7 +15,10 @@ function toPlausibleYear(digits: string, currentYear: number): number | undefine
 
 /** `2024`, `24`, `'24`, `2024.0`, `2.024`, `24er`, `Jg. 2024`, or a date cell. */
 export function parseYear(cell: Cell, currentYear: number): number | undefined {
-  const text = String(cell.number ?? cell.text.normalize('NFKC')).replace(/^([12])[.,' ](\d{3})$/, '$1$2');
+  const text = String(cell.number ?? expandExponent(cell.text.normalize('NFKC'))).replace(
+    /^([12])[.,' ](\d{3})$/,
+    '$1$2',
+  );
   const digits = /^(?:jg\.? ?|['’])?(\d{4}|\d{1,2})(?:[.,]00?|er|\.)?$/i.exec(text)?.[1];
   const yearText = digits ?? (cell.day && String(yearOf(cell.day)));
   return yearText ? toPlausibleYear(yearText, currentYear) : undefined;
