@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -24,6 +24,18 @@ interface ListProps<Item> {
 const PADDING = { paddingHorizontal: 16, paddingBottom: 88 };
 const FROM_THE_TOP = { disabled: true };
 
+/** A layout event can arrive after its row was removed, and FlashList throws on the outdated index. */
+function ListCell({ onLayout, index: _index, ...props }: ViewProps & { index: number }) {
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+    return () => {
+      currentHandler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => currentHandler.current?.(event)} />;
+}
+
 /** Draws only the rows in view, however many there are. */
 export function List<Item>(props: ListProps<Item>) {
   const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn, drawDistance } = props;
@@ -35,6 +47,7 @@ export function List<Item>(props: ListProps<Item>) {
     <FlashList
       ref={list}
       data={items}
+      CellRendererComponent={ListCell}
       drawDistance={drawDistance}
       keyExtractor={keyOf}
       getItemType={kindOf}
