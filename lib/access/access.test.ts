@@ -58,10 +58,19 @@ test('setting the clock back does not extend the grace period', async () => {
   expect(restarted.canEdit()).toBe(false);
 });
 
+test('a clock that is set back during a successful check does not extend the grace period', async () => {
+  const { access, receiptCheck, setTime } = await openAccess(ACTIVE);
+  setTime('2026-04-01');
+  receiptCheck.mockResolvedValue({ ...ACTIVE, serverTimeMs: Date.parse('2026-06-01') });
+  await access.recheck();
+  setTime('2026-04-14');
+  expect(access.canEdit()).toBe(false);
+});
+
 test('a server verdict of expired ends the grace period', async () => {
   const { access, receiptCheck, setTime } = await openAccess(ACTIVE);
   setTime('2026-06-11');
-  receiptCheck.mockResolvedValue({ status: 'expired', expiresAt: ACTIVE.expiresAt });
+  receiptCheck.mockResolvedValue({ ...ACTIVE, status: 'expired', serverTimeMs: Date.parse('2026-06-11') });
   await access.recheck();
   expect(access.canEdit()).toBe(false);
 });
@@ -71,7 +80,7 @@ test('a server verdict repairs access lost to a clock that was wrongly set ahead
   setTime('2030-01-01');
   await access.noteTime();
   setTime('2026-06-02');
-  receiptCheck.mockResolvedValue({ status: 'active', expiresAt: ACTIVE.expiresAt });
+  receiptCheck.mockResolvedValue({ ...ACTIVE, serverTimeMs: Date.parse('2026-06-02') });
   await access.recheck();
   expect(access.canEdit()).toBe(true);
 });

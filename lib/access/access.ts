@@ -16,7 +16,7 @@ const cacheSchema = z.object({
   answer: storeAnswerSchema,
   /** The server's word on the answer's receipt. */
   verdict: entitlementSchema.extend({ checkedAt: z.iso.datetime() }).optional(),
-  /** The clock at the last look, and how far it has been turned back since the last verdict. */
+  /** The clock at the last look, and its lag: behind the server at the last verdict, plus any rollback since. */
   lastClockMs: z.number(),
   turnedBackMs: z.number(),
 });
@@ -74,13 +74,14 @@ export function createAccess({ device, clock, billing, receiptCheck }: AccessNee
 
   async function verify() {
     const { answer } = cache;
-    const verdict = answer.receipt && (await receiptCheck?.(answer.receipt).catch(noop));
-    if (!verdict || answer !== cache.answer) return;
-    const now = clock();
+    const result = answer.receipt && (await receiptCheck?.(answer.receipt).catch(noop));
+    if (!result || answer !== cache.answer) return;
+    const { status, expiresAt, serverTimeMs } = result;
+    const lastClockMs = clock().getTime();
     await remember({
-      verdict: { ...verdict, checkedAt: now.toISOString() },
-      lastClockMs: now.getTime(),
-      turnedBackMs: 0,
+      verdict: { status, expiresAt, checkedAt: new Date(serverTimeMs).toISOString() },
+      lastClockMs,
+      turnedBackMs: Math.max(0, serverTimeMs - lastClockMs),
     });
   }
 

@@ -11,4 +11,4 @@ export const allowsEditing = (status: AccessStatus): boolean =>
   status === 'trial' || status === 'active' || status === 'legacy';
 
 /** Asks the server for its verdict on a receipt. It rejects when there is none. */
-export type ReceiptCheck = (receipt: string) => Promise<Entitlement>;
+export type ReceiptCheck = (receipt: string) => Promise<Entitlement & { serverTimeMs: number }>;

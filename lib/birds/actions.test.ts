@@ -85,3 +85,9 @@ test('clearing the father of one sibling leaves the others unchanged', async () 
   await run(saveBird(siblings[0].id, { ...siblings[0], fatherId: undefined }));
   expect(offspringOf(loft, cock.id)).toEqual(siblings.slice(1));
 });
+
+test('greying a paired bird in place of deleting it warns about the pair', async () => {
+  const { store, hen } = await createPairedLoft();
+  const { question } = await store.commit(deleteBird(hen.id)).catch((error) => error);
+  expect(question.instead.done.key).toBe('birds.done.greyedInPair');
+});

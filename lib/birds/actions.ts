@@ -109,7 +109,7 @@ export const deleteBird =
         : {
             label: message('birds.delete.grey'),
             action: toggleGreyed(id),
-            done: message('birds.done.greyed', ring),
+            done: message(isInActivePair(loft, id) ? 'birds.done.greyedInPair' : 'birds.done.greyed', ring),
           },
     });
     return [bird, ...entries].map(removed);

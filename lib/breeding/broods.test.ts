@@ -76,3 +76,19 @@ test('deleting a brood keeps its young', async () => {
   await run(deleteBrood(brood.id));
   expect(loft.all('bird')).toHaveLength(3);
 });
+
+describe('a brood laid in December', () => {
+  const DECEMBER_DATES = { layDate: '2025-12-13', expectedHatch: '2025-12-31' };
+
+  test('belongs to the season in which it is expected to hatch', async () => {
+    const { run, pair } = await openBreedingLoft();
+    const fields = { pairId: pair.id, eggs: 2, layDate: '2025-12-14', expectedHatch: '2026-01-01' };
+    expect((await run(saveBrood(undefined, fields))).records[0].season).toBe(2026);
+  });
+
+  test('moves to the new season if it hatches after New Year', async () => {
+    const { run, world, brood } = await openBreedingLoft({ ...DECEMBER_DATES, season: 2025 });
+    world.now = new Date('2026-01-01T12:00:00');
+    expect((await run(recordHatch(brood.id, 1))).records[0].season).toBe(2026);
+  });
+});

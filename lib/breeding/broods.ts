@@ -15,14 +15,14 @@ export const saveBrood =
   (id: string | undefined, fields: Omit<FieldsOf<'brood'>, 'season'>): Action =>
   (loft, context) => {
     const before = loft.get('brood', id);
-    const season = before?.layDate === fields.layDate ? before.season : yearOf(fields.layDate);
-    const brood = upserted(loft, 'brood', id ?? context.newId(), { ...fields, season });
+    const hatchedOn = fields.hatched ? { ...before, ...fields }.hatchedOn : undefined;
+    const hatchDay = hatchedOn ?? fields.expectedHatch;
+    // Young are ringed and counted in the year in which they hatch, also from eggs laid in December.
+    const season = before && hatchDayOf(before) === hatchDay ? before.season : yearOf(hatchDay);
+    const brood = upserted(loft, 'brood', id ?? context.newId(), { ...fields, hatchedOn, season });
     const newParents = before && before.pairId !== brood.pairId && loft.get('pair', brood.pairId);
     return [
-      changed(brood, {
-        hatchedOn: brood.hatched ? brood.hatchedOn : undefined,
-        fosterPairId: brood.fosterPairId === brood.pairId ? undefined : brood.fosterPairId,
-      }),
+      changed(brood, { fosterPairId: brood.fosterPairId === brood.pairId ? undefined : brood.fosterPairId }),
       ...(newParents ? reparentYoung(loft, [brood], newParents, context) : []),
     ];
   };
@@ -71,7 +71,11 @@ export const recordHatch = (id: string, count: number) =>
   changeBrood(id, (brood, today) => {
     const isPrompt =
       !brood.hatched && today > brood.layDate && today <= plusDays(brood.expectedHatch, DAYS_HATCHING_LATE);
-    return { hatched: brood.hatched + takeEggs(brood, count), hatchedOn: isPrompt ? today : brood.hatchedOn };
+    return {
+      hatched: brood.hatched + takeEggs(brood, count),
+      hatchedOn: isPrompt ? today : brood.hatchedOn,
+      season: isPrompt ? yearOf(today) : brood.season,
+    };
   });
 
 /** A `change` of -1 takes a death back. */

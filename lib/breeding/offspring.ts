@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import type { Loft } from '@/lib/loft/loft';
+import { lookup } from '@/lib/loft/lookup';
 import { broodsOfPair, broodsOfSeason, childrenOf, pairsOfSeason, youngOfBrood } from '@/lib/loft/relations';
 import type { Bird, Brood, Pair } from '@/lib/records';
 import { yearOf } from '@/lib/time/day';
@@ -27,10 +28,23 @@ export const offspringOfPair = (loft: Loft, pair: Pair, season?: number): Bird[]
   ...((season ?? pair.season) === pair.season ? youngWithoutBrood(loft, pair) : []),
 ];
 
+const findBirdsWithParents = lookup('bird', (bird) => {
+  const isHomeBred = !bird.ancestorOnly && !bird.arrivedOn && !bird.sellerId;
+  return isHomeBred && (bird.fatherId || bird.motherId) ? [seasonOfBird(bird)] : [];
+});
+
+const hasOwnParent = (loft: Loft, { fatherId, motherId }: Bird) =>
+  [loft.get('bird', fatherId), loft.get('bird', motherId)].some((parent) => parent && !parent.ancestorOnly);
+
+/** Includes young without a pair or brood record, because a spreadsheet import creates neither. */
 export const offspringOfSeason = (loft: Loft, season: number): Bird[] => [
   ...youngOf(loft, broodsOfSeason(loft, season)),
-  // Two birds can be paired twice in one season.
-  ...uniq(pairsOfSeason(loft, season).flatMap((pair) => youngWithoutBrood(loft, pair))),
+  ...uniq([
+    ...pairsOfSeason(loft, season).flatMap((pair) => youngWithoutBrood(loft, pair)),
+    ...findBirdsWithParents(loft, season).filter(
+      (bird) => !loft.get('brood', bird.broodId) && hasOwnParent(loft, bird),
+    ),
+  ]),
 ];
 
 /** The pairs formed in a season, and older ones that still bred in it. */
@@ -43,3 +57,7 @@ export const pairsBreedingIn = (loft: Loft, season: number): Pair[] =>
 /** Newest first. */
 export const breedingSeasons = (loft: Loft): number[] =>
   uniq([...pairsOfSeason.keys(loft), ...broodsOfSeason.keys(loft)]).sort((a, b) => b - a);
+
+/** Newest first. A season may have pairs and no offspring yet. */
+export const listOffspringSeasons = (loft: Loft): number[] =>
+  uniq([...breedingSeasons(loft), ...findBirdsWithParents.keys(loft)]).sort((a, b) => b - a);

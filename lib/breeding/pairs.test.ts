@@ -1,7 +1,7 @@
-import { openBreedingLoft } from '@/test/support/breeding-loft';
+import { makePairInBox, openBreedingLoft } from '@/test/support/breeding-loft';
 
 import { deleteBox } from './boxes';
-import { offspringOfPair } from './offspring';
+import { offspringOfPair, offspringOfSeason } from './offspring';
 import { activePairs, deletePair, savePair } from './pairs';
 
 const SEASON = { season: 2026, startedOn: '2026-03-01' };
@@ -66,4 +66,33 @@ test('deleting a box keeps its pair', async () => {
 test('a second box with the same code is rejected', async () => {
   const { add } = await openBreedingLoft();
   await expect(add('nestBox', { code: '01' })).rejects.toThrow('boxes.errors.duplicate');
+});
+
+test('deleting a pair keeps its young without a brood in the season total', async () => {
+  const { loft, run, addBird, cock, hen, pair } = await openBreedingLoft();
+  await addBird('Y 1', { ringYear: 2026, fatherId: cock.id, motherId: hen.id });
+  await run(deletePair(pair.id));
+  expect(offspringOfSeason(loft, 2026)).toHaveLength(1);
+});
+
+describe('deleting a foster pair', () => {
+  const fosters = makePairInBox('2');
+
+  async function openFosteringLoft() {
+    const testLoft = await openBreedingLoft({ fosterPairId: fosters.pair.id });
+    await testLoft.run(() => fosters.records);
+    return testLoft;
+  }
+
+  test('names the fostered broods in the confirmation', async () => {
+    const { store } = await openFosteringLoft();
+    const { question } = await store.commit(deletePair(fosters.pair.id)).catch((error) => error);
+    expect(question.body).toContainEqual({ key: 'pairs.delete.fostered', params: { count: 1 } });
+  });
+
+  test('returns the fostered broods to their parents', async () => {
+    const { loft, run, brood } = await openFosteringLoft();
+    await run(deletePair(fosters.pair.id));
+    expect(loft.get('brood', brood.id).fosterPairId).toBeUndefined();
+  });
 });

@@ -11,7 +11,7 @@ import {
 } from '@/lib/loft/action';
 import type { Loft } from '@/lib/loft/loft';
 import { lookup } from '@/lib/loft/lookup';
-import { broodsOfPair, pairsInBox, pairsOfBird, youngOfBrood } from '@/lib/loft/relations';
+import { broodsFosteredBy, broodsOfPair, pairsInBox, pairsOfBird, youngOfBrood } from '@/lib/loft/relations';
 import type { Bird, Brood, FieldsOf, Pair } from '@/lib/records';
 import { message } from '@/lib/text/message';
 
@@ -100,14 +100,19 @@ export const deletePair =
   (loft, { confirm }) => {
     const pair = existing(loft, 'pair', id);
     const staying = { broods: broodsOfPair(loft, id).length, young: offspringOfPair(loft, pair).length };
+    const fosteredBroods = broodsFosteredBy(loft, id);
     const ending = {
       label: message('pairs.delete.end'),
       action: setPairActive(id, false),
       done: message('pairs.done.ended'),
     };
     confirm({
-      ...deletion(message('pairs.delete.title'), message('pairs.delete.body', staying)),
+      ...deletion(
+        message('pairs.delete.title'),
+        message('pairs.delete.body', staying),
+        fosteredBroods.length > 0 && message('pairs.delete.fostered', { count: fosteredBroods.length }),
+      ),
       instead: pair.active ? ending : undefined,
     });
-    return [removed(pair)];
+    return [removed(pair), ...fosteredBroods.map((brood) => changed(brood, { fosterPairId: undefined }))];
   };

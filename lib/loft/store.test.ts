@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { saveBird, setSex, toggleMark } from '@/lib/birds/actions';
+import { deleteBird, saveBird, setSex, toggleMark } from '@/lib/birds/actions';
 import { flockCount } from '@/lib/birds/flock';
 import { makeBrood, makePairInBox } from '@/test/support/breeding-loft';
 import { makeBird, openTestLoft } from '@/test/support/test-loft';
@@ -60,6 +60,21 @@ test('undo skips a record that has changed since', async () => {
   await run(setSex(id, 'hen'));
   expect(await store.undo(saved)).toBe(1);
   expect(loft.get('bird', id)).toMatchObject({ marked: true, sex: 'hen' });
+});
+
+test('undo restores a deleted bird whose ring was a duplicate already', async () => {
+  const { store, loft, run } = await openTestLoft();
+  const birds = [makeBird('A 1'), makeBird('A 1')];
+  await store.receive(() => ({ records: birds }));
+  await store.undo(await run(deleteBird(birds[0].id)));
+  expect(loft.all('bird')).toHaveLength(2);
+});
+
+test('undo of a deletion is rejected once another bird has taken the ring', async () => {
+  const { store, run, addBird } = await openTestLoft();
+  const saved = await run(deleteBird((await addBird('A 1')).id));
+  await addBird('A 1');
+  await expect(store.undo(saved)).rejects.toThrow('birds.errors.duplicateRing');
 });
 
 describe('after a restart', () => {

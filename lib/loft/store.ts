@@ -9,7 +9,7 @@ import { Refusal, type Message } from '@/lib/text/message';
 import { dayOf, type Clock } from '@/lib/time/day';
 import { breathe, inSlices, progressBetween, type OnProgress } from '@/lib/time/slices';
 
-import { NeedsConsent, NeedsFullAccess, type Action, type Question } from './action';
+import { NeedsConsent, NeedsFullAccess, UNSTAMPED, type Action, type Question } from './action';
 import { cloudCopies, createLedgers, isLedgerTable } from './ledger';
 import type { Loft } from './loft';
 import { checkRules } from './rules';
@@ -33,7 +33,8 @@ export interface CommitOptions {
   agreed?: (question: Question) => boolean;
   /**
    * The records come from a file, whose importer answers for the rules between records, so that old
-   * conflicts never block it. `asFiled` keeps the file's timestamps.
+   * conflicts never block it. `asFiled` keeps the file's timestamps. `stamped` keeps them only for records
+   * that are not stored, so that an old backup on a new phone cannot overwrite newer versions in the cloud.
    */
   imported?: 'asFiled' | 'stamped';
   /** The change repairs an existing rule violation, so its undo skips the rules. */
@@ -119,11 +120,15 @@ export function createLoftStore({ storage, clock, newId, canEdit }: StoreNeeds) 
     if (revisions.length) publish({ revisions });
   }
 
-  const edit = (prepare: () => Promise<Revision[]>, skipRules: boolean, onProgress?: OnProgress) =>
+  const edit = (
+    prepare: () => Promise<Revision[]>,
+    shouldSkipRules: () => boolean,
+    onProgress?: OnProgress,
+  ) =>
     inTurn(async () => {
       if (!canEdit()) throw new NeedsFullAccess();
       const revisions = await prepare();
-      if (!skipRules) tables.tryOut(revisions, (loftAfter) => checkRules(loftAfter, revisions));
+      if (!shouldSkipRules()) tables.tryOut(revisions, (loftAfter) => checkRules(loftAfter, revisions));
       await save(revisions, [], onProgress);
       return revisions;
     });
@@ -141,7 +146,8 @@ export function createLoftStore({ storage, clock, newId, canEdit }: StoreNeeds) 
       const settle = (draft: StoredRecord) => {
         const record = schemaFor(draft.recordType).parse(draft);
         const before = loft.stored(record.id);
-        if (imported === 'asFiled') records.set(record.id, record);
+        const isAddedFromFile = imported && !before && record.updatedAt !== UNSTAMPED;
+        if (imported === 'asFiled' || isAddedFromFile) records.set(record.id, record);
         else
           records.set(
             record.id,
@@ -157,7 +163,7 @@ export function createLoftStore({ storage, clock, newId, canEdit }: StoreNeeds) 
         .map((after) => ({ before: loft.stored(after.id), after }))
         .filter(({ before, after }) => before !== after);
     };
-    const revisions = await edit(prepare, Boolean(imported), progressBetween(onProgress, 0.4, 1));
+    const revisions = await edit(prepare, () => Boolean(imported), progressBetween(onProgress, 0.4, 1));
     return { records: [...records.values()], revisions, imported: Boolean(imported), isRepair };
   }
 
@@ -168,7 +174,8 @@ export function createLoftStore({ storage, clock, newId, canEdit }: StoreNeeds) 
     async undo(saved: Saved): Promise<number> {
       const undone = await edit(
         async () => reversal(loft, saved, ledgers.read(cloudCopies), clock()),
-        saved.imported || saved.isRepair,
+        // Undoing the latest change restores the previous state, so it cannot add a rule violation.
+        () => saved.imported || saved.isRepair || saved.revisions === state.getState().revisions,
       );
       return saved.revisions.length - undone.length;
     },

@@ -5,16 +5,14 @@ import { ringWithYear } from '@/lib/birds/ring';
 import { sortBirds } from '@/lib/birds/roster';
 import { boxName, inBoxOrder } from '@/lib/breeding/labels';
 import {
-  breedingSeasons,
   broodsOfPairIn,
+  listOffspringSeasons,
   offspringOfPair,
   offspringOfSeason,
   pairsBreedingIn,
-  seasonOfBird,
 } from '@/lib/breeding/offspring';
 import { breedName } from '@/lib/catalogue';
 import type { Loft } from '@/lib/loft/loft';
-import { lookup } from '@/lib/loft/lookup';
 import type { Bird, Pair } from '@/lib/records';
 import { yearOf } from '@/lib/time/day';
 
@@ -30,32 +28,8 @@ interface Siblings {
   birds: Bird[];
 }
 
-const findBirdsWithParents = lookup('bird', (bird) => {
-  const isHomeBred = !bird.ancestorOnly && !bird.arrivedOn && !bird.sellerId;
-  return isHomeBred && (bird.fatherId || bird.motherId) ? [seasonOfBird(bird)] : [];
-});
-
-function hasOwnParent(loft: Loft, { fatherId, motherId }: Bird): boolean {
-  return [loft.get('bird', fatherId), loft.get('bird', motherId)].some(
-    (parent) => parent && !parent.ancestorOnly,
-  );
-}
-
-/** Includes young without a pair or brood record, because a spreadsheet import creates neither. */
-const listOffspring = (loft: Loft, season: number): Bird[] =>
-  uniq([
-    ...offspringOfSeason(loft, season),
-    ...findBirdsWithParents(loft, season).filter(
-      (bird) => !loft.get('brood', bird.broodId) && hasOwnParent(loft, bird),
-    ),
-  ]);
-
-/** Newest first. A season may have pairs and no offspring yet. */
-export const listOffspringSeasons = (loft: Loft): number[] =>
-  uniq([...breedingSeasons(loft), ...findBirdsWithParents.keys(loft)]).sort((a, b) => b - a);
-
 export const findLatestOffspringSeason = (loft: Loft): number | undefined =>
-  listOffspringSeasons(loft).find((season) => listOffspring(loft, season).length > 0);
+  listOffspringSeasons(loft).find((season) => offspringOfSeason(loft, season).length > 0);
 
 /** Pairs in nest box order, then young without a pair. Each bird appears once. */
 export function groupOffspring(loft: Loft, season: number): Siblings[] {
@@ -67,7 +41,7 @@ export function groupOffspring(loft: Loft, season: number): Siblings[] {
     birds.forEach((bird) => listedBirds.add(bird));
     return { pair, birds: sortBirds(birds) };
   });
-  const remainingBirds = sortBirds(difference(listOffspring(loft, season), [...listedBirds]));
+  const remainingBirds = sortBirds(difference(offspringOfSeason(loft, season), [...listedBirds]));
   const otherGroups = Object.values(groupBy(remainingBirds, (bird) => `${bird.fatherId} ${bird.motherId}`));
   return [...pairGroups.filter(({ birds }) => birds.length > 0), ...otherGroups.map((birds) => ({ birds }))];
 }

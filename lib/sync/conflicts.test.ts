@@ -52,6 +52,17 @@ test('an edit that lost to a deletion can be restored', async () => {
   expect(getBird(tablet).notes).toBe('Limps');
 });
 
+test('an old backup restored on a new phone does not overwrite later edits when it joins', async () => {
+  const { network, phone } = await createSyncedPair([BIRD]);
+  const backedUpBird = getBird(phone);
+  await network.runUntilIdle(phone.editRecord(BIRD.id, { notes: 'Limps' }));
+  const newPhone = await network.addDevice();
+  newPhone.timeMs += 60_000;
+  await newPhone.store.commit(() => [backedUpBird], { imported: 'stamped' });
+  await network.runUntilIdle(newPhone.sync.joinAccount(await phone.readCode()));
+  expect(getBird(phone).notes).toBe('Limps');
+});
+
 test('coupled fields are offered as one group', async () => {
   const { phone } = await editConcurrently({ greyed: true, greyedAt: '2026-05-01' }, { marked: true });
   expect(phone.listProblems()[0].edit.groups).toEqual([['marked'], ['greyed', 'greyedAt']]);

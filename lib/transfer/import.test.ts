@@ -52,13 +52,13 @@ describe('round trip', () => {
       { seed: 3, numRuns: 25 },
     ));
 
-  test('export, wipe and restore gives the same content', () =>
+  test('export, wipe and restore gives the same records', () =>
     fc.assert(
       fc.asyncProperty(loftRecords, async (records) => {
         const file = await (await openDeviceWithRecords(records)).createExport();
         const target = await openTransferDevice();
         await target.importFile(file, 'restore');
-        expect(sortById(target.loft.everything()).map(contentOf)).toEqual(sortById(records).map(contentOf));
+        expect(sortById(target.loft.everything())).toEqual(sortById(records));
       }),
       { seed: 4, numRuns: 10 },
     ));

@@ -48,6 +48,8 @@ export const pairs: typeof en.pairs = {
   delete: {
     title: 'Dieses Zuchtpaar löschen?',
     body: 'Beide Tauben und ihre Nachzucht ({{young}}) bleiben. Auch die Bruten ({{broods}}) bleiben, dann ohne Paar.',
+    fostered_one: 'Die zu ihm umgelegte Brut steht wieder bei den eigenen Eltern.',
+    fostered_other: 'Die {{count}} zu ihm umgelegten Bruten stehen wieder bei den eigenen Eltern.',
     end: 'Stattdessen trennen',
   },
   errors: { not: { cock: '{{ring}} ist kein Täuber.', hen: '{{ring}} ist keine Täubin.' } },

@@ -46,6 +46,8 @@ export const pairs = {
   delete: {
     title: 'Delete this pair?',
     body: 'Both birds and their offspring ({{young}}) stay. Its broods ({{broods}}) stay too, without a pair.',
+    fostered_one: 'The brood that it fostered is listed with its own parents again.',
+    fostered_other: 'The {{count}} broods that it fostered are listed with their own parents again.',
     end: 'End it instead',
   },
   errors: { not: { cock: '{{ring}} is not a cock.', hen: '{{ring}} is not a hen.' } },

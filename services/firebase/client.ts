@@ -45,6 +45,13 @@ export function createFirebaseClient(auth: Auth, liteFirestore: Firestore): Fire
   const signInUser = async ({ email, password }: Credentials) =>
     (await signInWithEmailAndPassword(auth, email, password)).user;
 
+  // The issue time of a fresh ID token costs no Firestore write. The refresh fails once it is revoked.
+  const getServerTime = () =>
+    translateErrors(async () => {
+      if (!auth.currentUser) throw new CloudError('refused');
+      return Date.parse((await auth.currentUser.getIdTokenResult(true)).issuedAtTime);
+    });
+
   return {
     createAccount: ({ email, password }) =>
       runWithAuthLock(async () => {
@@ -57,12 +64,7 @@ export function createFirebaseClient(auth: Auth, liteFirestore: Firestore): Fire
     changePassword: (credentials, newPassword) =>
       runWithAuthLock(async () => updatePassword(await signInUser(credentials), newPassword)),
     deleteAccount: (credentials) => runWithAuthLock(async () => deleteUser(await signInUser(credentials))),
-    // The issue time of a fresh ID token costs no Firestore write. The refresh fails once it is revoked.
-    getServerTime: () =>
-      translateErrors(async () => {
-        if (!auth.currentUser) throw new CloudError('refused');
-        return Date.parse((await auth.currentUser.getIdTokenResult(true)).issuedAtTime);
-      }),
+    getServerTime,
     openStore: (uid) => ({
       ...createRemoteStore(liteFirestore, uid),
       subscribe: (listener) => subscribeToChanges(getFirestore(auth.app), uid, listener),
@@ -70,7 +72,7 @@ export function createFirebaseClient(auth: Auth, liteFirestore: Firestore): Fire
     async checkReceipt(receipt) {
       await runWithAuthLock(async () => auth.currentUser ?? signInAnonymously(auth));
       const { data } = await httpsCallable(getFunctions(auth.app), 'verifyEntitlement')({ receipt });
-      return entitlementSchema.parse(data);
+      return { ...entitlementSchema.parse(data), serverTimeMs: await getServerTime() };
     },
   };
 }

@@ -16,7 +16,10 @@ afterEach(disconnectFromEmulators);
 
 test('the receipt check signs in anonymously and returns the verdict', async () => {
   const { auth, client } = connectToEmulators();
-  expect(await client.checkReceipt(receiptFor(ACTIVE))).toEqual(ACTIVE);
+  expect(await client.checkReceipt(receiptFor(ACTIVE))).toEqual({
+    ...ACTIVE,
+    serverTimeMs: expect.any(Number),
+  });
   expect(auth.currentUser.isAnonymous).toBe(true);
 });
 
