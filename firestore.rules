@@ -17,9 +17,16 @@ service cloud.firestore {
         return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}[.][0-9]{3}Z');
       }
 
-      // Any camelCase type passes, so that the records of a newer app version sync too.
+      // Deploy a new type here before releasing the app version that writes it.
+      function isRecordType(type) {
+        return type in [
+          'bird', 'breed', 'colourVariety', 'contact', 'nestBox', 'pair', 'brood', 'ringStock', 'photo',
+          'healthEntry', 'show', 'showResult', 'financeEntry', 'calendarEvent', 'breeder', 'preferences'
+        ];
+      }
+
       function hasValidEnvelope(data) {
-        return data.type.matches('[a-z][A-Za-z0-9]{0,39}')
+        return isRecordType(data.type)
           && id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,79}')
           && data.get('id', id) == id
           && isIsoTimestamp(data.createdAt)
@@ -29,8 +36,7 @@ service cloud.firestore {
       }
 
       function claimsPrivilege(data) {
-        let reservedNames = ['entitlement', 'role', 'roles'];
-        return data.type in reservedNames || data.keys().hasAny(reservedNames);
+        return data.keys().hasAny(['entitlement', 'role', 'roles']);
       }
 
       function canWrite(data) {

@@ -16,8 +16,6 @@ interface ListProps<Item> {
   dense?: boolean;
   /** The list goes back to its top when this changes, such as a filter. */
   restartOn?: unknown;
-  /** Points rendered beyond the viewport. */
-  drawDistance?: number;
 }
 
 /** The room at the end lets the last row scroll clear of a toast. */
@@ -38,7 +36,7 @@ function ListCell({ onLayout, index: _index, ...props }: ViewProps & { index: nu
 
 /** Draws only the rows in view, however many there are. */
 export function List<Item>(props: ListProps<Item>) {
-  const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn, drawDistance } = props;
+  const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn } = props;
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
@@ -48,7 +46,7 @@ export function List<Item>(props: ListProps<Item>) {
       ref={list}
       data={items}
       CellRendererComponent={ListCell}
-      drawDistance={drawDistance}
+
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item }) => <View className={dense ? undefined : 'pb-2'}>{renderItem(item)}</View>}

@@ -13,12 +13,13 @@ export interface Lookup<Found, By extends Key> {
 
 const NONE: readonly never[] = [];
 
-export const warmUps: ((loft: Loft) => unknown)[] = [];
+const indexBuilders: ((loft: Loft) => unknown)[] = [];
 
-export const registerIndexBuilder = (buildIndex: (loft: Loft) => unknown) => void warmUps.push(buildIndex);
+export const registerIndexBuilder = (buildIndex: (loft: Loft) => unknown) =>
+  void indexBuilders.push(buildIndex);
 
 /** Builds every registered index ahead of its first use, yielding between indexes. */
-export const buildIndexes = (loft: Loft) => inSlices(warmUps, (buildIndex) => buildIndex(loft));
+export const buildIndexes = (loft: Loft) => inSlices(indexBuilders, (buildIndex) => buildIndex(loft));
 
 /** Declares a lookup of live records by key, such as the broods of a pair. Call it at module level. */
 export function lookup<Type extends RecordType, By extends Key>(

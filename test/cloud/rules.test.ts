@@ -47,12 +47,12 @@ describe('the loaded rules', () => {
 const RULES = readFileSync('firestore.rules', 'utf8');
 const MUTATIONS: [RegExp, string][] = [
   [
-    /(?<!function )!?(isOwner|hasDeletionMarker|isIsoTimestamp|hasValidEnvelope|claimsPrivilege|canWrite|supersedes|isRetry)\(.*?\)/g,
+    /(?<!function )!?(isOwner|hasDeletionMarker|isIsoTimestamp|isRecordType|hasValidEnvelope|claimsPrivilege|canWrite|supersedes|isRetry)\(.*?\)/g,
     'true',
   ],
   [/request\.auth\.uid == uid|data\.deleted is bool|data\.syncedAt == request\.time/g, 'true'],
   [/[\w.]+\.matches\(.*\)|data\.get\(.*\) == [\w.]+|request\.resource\.data == {.*}/g, 'true'],
-  [/data\.type in reservedNames|data\.keys\(\)\.hasAny\(reservedNames\)/g, 'false'],
+  [/'(entitlement|roles?)'/g, "'unusedName'"],
   [/request\.auth != null &&/g, 'request.auth == null ||'],
   [/updatedAt >/g, 'updatedAt >='],
   [/allow get/g, 'allow get, create'],

@@ -37,7 +37,7 @@ test.each([1, 2, 3, 4, 5])('simulation run %i converges on the emulators', async
   expect(await remote.countDocuments(undefined)).toBe(listRecords(network.devices[0]).length);
 });
 
-test('a record of every type, and one of a newer version, reaches a second device unchanged', async () => {
+test('a record of every type, and one with fields of a newer version, reaches a second device unchanged', async () => {
   const candidates = [
     ...demoLoft({ birds: 60, seed: 1, today: '2026-06-01' }),
     make('photo', { birdId: 'bird-1', localUri: 'photos/1.jpg', takenAt: '2026-05-01' }),
@@ -51,7 +51,7 @@ test('a record of every type, and one of a newer version, reaches a second devic
   );
   const newerRecord = {
     ...make('preferences', {}),
-    recordType: 'feedPlan',
+
     type: 'winter',
     rations: [{ grams: 30 }],
   };

@@ -108,12 +108,12 @@ export const RULE_CASES: RuleCase[] = [
   ]),
 
   ...Object.keys(recordSchemas).map((type) => buildCreateCase(`type ${type}`, true, { type })),
-  buildCreateCase('a type and a field of a newer version', true, { type: 'feedPlan', grams: 30 }),
+  buildCreateCase('a field of a newer version', true, { grams: 30 }),
   ...['type', 'createdAt', 'updatedAt', 'deleted', 'syncedAt'].flatMap((field) => [
     buildCreateCase(`no ${field}`, false, { [field]: deleteField() }),
     buildCreateCase(`a numeric ${field}`, false, { [field]: 1 }),
   ]),
-  buildCreateCase('a type that is not camelCase', false, { type: 'Nest_box' }),
+  buildCreateCase('an unlisted type', false, { type: 'feedPlan' }),
   buildCreateCase('an id that differs from the path', false, { id: 'record-2' }),
   buildWriteCase(
     'create with a malformed id',
