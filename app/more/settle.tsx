@@ -32,7 +32,7 @@ export function SettleScreen() {
   const loft = useLoft();
   const problems = useProblems();
   const conflictIds = problems.flatMap((problem) =>
-    problem.kind === 'overwritten' ? [problem.edit.conflict.id] : [],
+    problem.kind === 'overwritten' && !problem.edit.hasDependents ? [problem.edit.conflict.id] : [],
   );
   const matchingPairs = problems
     .flatMap((problem) => (problem.kind === 'duplicate' ? [problem.pair] : []))

@@ -15,7 +15,7 @@ import type { Message } from '@/lib/text/message';
 
 import { ComparisonSheet } from './comparison-sheet';
 
-export function OverwrittenCard({ conflict, current, groups }: OverwrittenEdit) {
+export function OverwrittenCard({ conflict, current, groups, hasDependents }: OverwrittenEdit) {
   const wording = useWording();
   const { t, moment } = wording;
   const { sync } = useApp();
@@ -30,10 +30,10 @@ export function OverwrittenCard({ conflict, current, groups }: OverwrittenEdit) 
 
   async function resolveConflict(fields: string[], onRefusal: (reason: Message) => void) {
     const done = t('sync.overwritten.done');
-    if (fields.length > 0 && !(await commit(restoreFields(conflict, fields), { done, onRefusal })))
-      return false;
+    const needsEdit = fields.length > 0 || hasDependents;
+    if (needsEdit && !(await commit(restoreFields(conflict, fields), { done, onRefusal }))) return false;
     await sync.dismissConflicts([conflict.id]);
-    if (fields.length === 0) showToast({ text: done });
+    if (!needsEdit) showToast({ text: done });
     return true;
   }
 

@@ -1,22 +1,37 @@
+import { deleteBird } from '@/lib/birds/actions';
+import { saveDeparture } from '@/lib/movements/actions';
+import { deleteShow } from '@/lib/shows/actions';
 import { createSyncedPair } from '@/test/cloud/support/test-network';
-import { makeBird } from '@/test/support/test-loft';
+import { createLinkedResult } from '@/test/support/entry-records';
+import { make, makeBird } from '@/test/support/test-loft';
 
 import { restoreFields } from './conflicts';
 
 const BIRD = makeBird('A 1');
 const getBird = (device) => device.loft.get('bird', BIRD.id);
 
-/** The phone edits offline, the tablet edits `tabletDelayMs` later, and then the phone reconnects. */
-async function editConcurrently(phoneFields, tabletFields, tabletDelayMs = 1000) {
-  const { network, phone, tablet } = await createSyncedPair([BIRD]);
+const patchRecord = (id, fields) => (loft) => [{ ...loft.stored(id), ...fields }];
+const commitWithConsent = (device, action) => device.store.commit(action, { agreed: () => true });
+
+/** The phone commits offline, the tablet commits `tabletDelayMs` later, and then the phone reconnects. */
+async function commitConcurrently(records, phoneAction, tabletAction, tabletDelayMs = 1000) {
+  const { network, phone, tablet } = await createSyncedPair(records);
   phone.isOnline = false;
   phone.timeMs += 60_000;
   tablet.timeMs = phone.timeMs + tabletDelayMs;
-  await phone.editRecord(BIRD.id, phoneFields);
-  await network.runUntilIdle(tablet.editRecord(BIRD.id, tabletFields));
+  await commitWithConsent(phone, phoneAction);
+  await network.runUntilIdle(commitWithConsent(tablet, tabletAction));
   await network.reconnectDevices(phone);
-  return { network, phone, tablet };
+  return { network, phone, tablet, conflict: phone.state.conflicts[0] };
 }
+
+const editConcurrently = (phoneFields, tabletFields, tabletDelayMs = 1000) =>
+  commitConcurrently(
+    [BIRD],
+    patchRecord(BIRD.id, phoneFields),
+    patchRecord(BIRD.id, tabletFields),
+    tabletDelayMs,
+  );
 
 test.each([
   ['earlier', 1000, 'tablet', 'phone'],
@@ -79,6 +94,68 @@ test('a dismissed conflict does not return after a restart', async () => {
   await phone.sync.dismissConflicts([phone.state.conflicts[0].id]);
   await network.runUntilIdle(phone.restart());
   expect(phone.listProblems()).toEqual([]);
+});
+
+describe('keeping a record that the other device deleted', () => {
+  const photo = make('photo', { birdId: BIRD.id, localUri: 'photos/1.jpg', takenAt: '2026-05-01' });
+  const editNotes = patchRecord(BIRD.id, { notes: 'Limps' });
+
+  test.each([
+    ['won', 1000, ['deleted']],
+    ['lost', -1000, []],
+  ])('restores the photos of a bird if the deletion %s', async (_name, delayMs, fields) => {
+    const { phone, conflict } = await commitConcurrently(
+      [BIRD, photo],
+      editNotes,
+      deleteBird(BIRD.id),
+      delayMs,
+    );
+    await phone.store.commit(restoreFields(conflict, fields));
+    expect(phone.loft.all('photo')).toHaveLength(1);
+  });
+
+  test('does not restore a photo that was deleted earlier', async () => {
+    const records = [BIRD, { ...photo, deleted: true }];
+    const { phone, conflict } = await commitConcurrently(records, editNotes, deleteBird(BIRD.id));
+    await phone.store.commit(restoreFields(conflict, ['deleted']));
+    expect(phone.loft.all('photo')).toEqual([]);
+  });
+
+  test('restores the results of a show', async () => {
+    const show = make('show', { name: 'Club show', date: '2025-11-08' });
+    const records = [BIRD, show, createLinkedResult(BIRD, show)];
+    const editPlace = patchRecord(show.id, { place: 'Leipzig' });
+    const { phone, conflict } = await commitConcurrently(records, editPlace, deleteShow(show.id));
+    await phone.store.commit(restoreFields(conflict, ['deleted']));
+    expect(phone.loft.all('showResult')).toHaveLength(1);
+  });
+});
+
+describe('a sale that was booked on both devices', () => {
+  const sellBird = (amountCents) =>
+    saveDeparture(BIRD.id, { reason: 'sold', date: '2026-05-01', price: { amountCents, currency: 'EUR' } });
+  const sellConcurrently = () => commitConcurrently([BIRD], sellBird(2500), sellBird(3000));
+
+  test.each([
+    ['current', [], 3000],
+    ['overwritten', ['saleEntryId'], 2500],
+  ])('counts once after the %s version is chosen', async (_name, fields, amountCents) => {
+    const { phone, conflict } = await sellConcurrently();
+    await commitWithConsent(phone, restoreFields(conflict, fields));
+    expect(phone.loft.all('financeEntry')).toMatchObject([{ amountCents }]);
+  });
+
+  test('can keep both finance entries', async () => {
+    const { phone, conflict } = await sellConcurrently();
+    const { question } = await phone.store.commit(restoreFields(conflict, [])).catch((error) => error);
+    await phone.store.commit(question.instead.action);
+    expect(phone.loft.all('financeEntry')).toHaveLength(2);
+  });
+
+  test('cannot be settled by dismissing it', async () => {
+    const { phone } = await sellConcurrently();
+    expect(phone.listProblems()[0].edit.hasDependents).toBe(true);
+  });
 });
 
 describe('there is no conflict', () => {

@@ -3,6 +3,7 @@ import type { Action } from '@/lib/loft/action';
 import type { Loft } from '@/lib/loft/loft';
 import type { StoredRecord } from '@/lib/records';
 
+import { isCascadingDeletion, PRICE_FIELDS, removeDiscardedPrices, restoreDependents } from './dependents';
 import { groupFields, listDifferingFields, pickFields } from './field-groups';
 import type { Conflict } from './ledgers';
 
@@ -26,12 +27,25 @@ export function listOverwrittenGroups(loft: Loft, { losingVersion, fields }: Con
   return groupFields(listDifferingFields(current, losingVersion).filter((field) => fields.includes(field)));
 }
 
-/** Copies `fields` from the losing version into the current record, as a new edit. */
+/** Whether keeping the current version can change other records, and therefore needs `restoreFields` too. */
+export const hasDependents = ({ losingVersion, fields }: Conflict): boolean =>
+  isCascadingDeletion(losingVersion) ||
+  PRICE_FIELDS.some((field) => fields.includes(field) && losingVersion[field] !== undefined);
+
+/**
+ * Copies `fields` from the losing version into the current record, as a new edit, and makes the dependent
+ * records agree with the result. Empty `fields` keep the current version.
+ */
 export const restoreFields =
   ({ losingVersion }: Conflict, fields: readonly string[]): Action =>
   (loft, context) => {
     const current = loft.stored(losingVersion.id);
-    if (!current || current.deleted) return [losingVersion];
+    const isCurrentKept = fields.length === 0;
+    if (!current || current.deleted) {
+      return isCurrentKept ? [] : [losingVersion, ...(current ? restoreDependents(loft, current) : [])];
+    }
+    if (losingVersion.deleted && isCurrentKept) return restoreDependents(loft, losingVersion);
     if (losingVersion.deleted && current.recordType === 'bird') return deleteBird(current.id)(loft, context);
-    return [{ ...current, ...pickFields(losingVersion, fields) }];
+    const restored = { ...current, ...pickFields(losingVersion, fields) };
+    return removeDiscardedPrices(loft, [current, losingVersion], [restored], context);
   };

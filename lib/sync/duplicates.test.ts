@@ -2,9 +2,16 @@ import { ringKey } from '@/lib/birds/ring';
 import { childrenOf, pairsOfBird } from '@/lib/loft/relations';
 import { loftOf } from '@/lib/loft/tables';
 import { MAX_NOTES } from '@/lib/records/fields';
+import { createFinanceEntry } from '@/test/support/entry-records';
 import { make, makeBird, openTestLoft } from '@/test/support/test-loft';
 
-import { findDuplicatePair, listConflictingGroups, listEntries, mergeDuplicates } from './duplicates';
+import {
+  findDanglingReferences,
+  findDuplicatePair,
+  listConflictingGroups,
+  listEntries,
+  mergeDuplicates,
+} from './duplicates';
 
 const makeDuplicates = (originalFields = {}, duplicateFields = {}, ring = 'A 1') => ({
   original: makeBird(ring, { sex: 'cock', ...originalFields }),
@@ -14,7 +21,10 @@ const makeDuplicates = (originalFields = {}, duplicateFields = {}, ring = 'A 1')
 async function mergeInLoft(pairs, { otherRecords = [], fieldsFromDuplicate = [] } = {}) {
   const { store, loft } = await openTestLoft();
   await store.receive(() => ({ records: [...pairs.flatMap(Object.values), ...otherRecords] }));
-  const saved = await store.commit(mergeDuplicates(pairs, fieldsFromDuplicate), { isRepair: true });
+  const saved = await store.commit(mergeDuplicates(pairs, fieldsFromDuplicate), {
+    isRepair: true,
+    agreed: () => true,
+  });
   return { store, loft, saved, mergedBird: loft.get('bird', pairs[0].original.id) };
 }
 
@@ -99,4 +109,27 @@ test('the surviving bird does not depend on the order of arrival', () => {
   const birds = Object.values(makeDuplicates());
   const findPair = (records) => findDuplicatePair(loftOf(records), ringKey(birds[0]));
   expect(findPair(birds).original).toBe(findPair([...birds].reverse()).original);
+});
+
+test('a purchase that was booked for both birds counts once', async () => {
+  const entries = [createFinanceEntry(), createFinanceEntry()];
+  const pair = makeDuplicates({ purchaseEntryId: entries[0].id }, { purchaseEntryId: entries[1].id });
+  const { loft } = await mergeInLoft([pair], { otherRecords: entries });
+  expect(loft.all('financeEntry')).toEqual([entries[0]]);
+});
+
+test('a reference to a bird that was merged twice leads to the surviving bird', () => {
+  const survivor = makeBird('A 1');
+  const second = { ...makeBird('A 1', { mergedIntoId: survivor.id }), deleted: true };
+  const third = { ...makeBird('A 1', { mergedIntoId: second.id }), deleted: true };
+  const loft = loftOf([survivor, second, third, makeBird('Y 1', { fatherId: third.id })]);
+  expect(findDanglingReferences(loft, third.id)?.target).toBe(survivor);
+});
+
+test.each([
+  [{ greyed: true }, { greyed: true, ancestorOnly: true }],
+  [{ greyed: true, ancestorOnly: true }, { greyed: false }],
+])('merging %j with %j does not give an ancestor only', async (originalFields, duplicateFields) => {
+  const { mergedBird } = await mergeInLoft([makeDuplicates(originalFields, duplicateFields)]);
+  expect(mergedBird.ancestorOnly).toBeUndefined();
 });

@@ -9,6 +9,7 @@ import type { Bird, StoredRecord } from '@/lib/records';
 import { MAX_NOTES } from '@/lib/records/fields';
 import { Refusal } from '@/lib/text/message';
 
+import { removeDiscardedPrices } from './dependents';
 import { getField, groupFields, listDifferingFields, pickFields } from './field-groups';
 
 const BIRD_REFERENCE_FIELDS = ['fatherId', 'motherId', 'cockId', 'henId', 'birdId'];
@@ -64,7 +65,11 @@ function compareBirds(loft: Loft, { original, duplicate }: DuplicatePair) {
   const fields = listDifferingFields(original, duplicate).filter((field) => !COMBINED_FIELDS.includes(field));
   for (const group of groupFields(fields)) {
     const getValues = (bird: Bird) => group.map((field) => getComparableValue(loft, bird, field));
-    const isEmpty = (bird: Bird) => getValues(bird).every((value) => value === undefined);
+    // An entry made only for a pedigree says nothing about the bird's time in the flock.
+    const isEmpty = (bird: Bird) =>
+      group.includes('ancestorOnly')
+        ? bird.ancestorOnly
+        : getValues(bird).every((value) => value === undefined);
     if (isEmpty(duplicate) || isEqual(getValues(original), getValues(duplicate))) continue;
     if (isEmpty(original)) missingFields.push(...group);
     else conflictingGroups.push(group);
@@ -105,7 +110,7 @@ function redirectReferences(
 /** Moves each duplicate's young, pairs and entries to its original, whose empty fields it also fills. */
 export const mergeDuplicates =
   (pairs: readonly DuplicatePair[], fieldsFromDuplicate: readonly string[] = []): Action =>
-  (loft) => {
+  (loft, context) => {
     const replacementIds = new Map(pairs.map(({ original, duplicate }) => [duplicate.id, original.id]));
     const changes = new Map<string, StoredRecord>();
     for (const id of replacementIds.keys()) {
@@ -124,13 +129,24 @@ export const mergeDuplicates =
       );
       changes.set(duplicateId, removed({ ...pair.duplicate, mergedIntoId: originalId }));
     }
-    return [...changes.values()];
+    const versions = pairs.flatMap(({ original, duplicate }) => [original, duplicate]);
+    return removeDiscardedPrices(loft, versions, [...changes.values()], context);
   };
 
 /** The id of the bird that a deleted duplicate was merged into. */
 export function getMergeTargetId(record: StoredRecord | undefined): string | undefined {
   const targetId = record?.deleted && getField(record, 'mergedIntoId');
   return typeof targetId === 'string' ? targetId : undefined;
+}
+
+/** Follows a chain of merges. An imported file can make the chain cyclic. */
+function findMergeSurvivor(loft: Loft, duplicateId: string): Bird | undefined {
+  const chainIds = new Set([duplicateId]);
+  for (const id of chainIds) {
+    const targetId = getMergeTargetId(loft.stored(id));
+    if (!targetId) return loft.get('bird', id);
+    chainIds.add(targetId);
+  }
 }
 
 /** Records that another device attached to a duplicate before it learnt of the merge. */
@@ -143,7 +159,7 @@ export interface DanglingReferences {
 export function findDanglingReferences(loft: Loft, duplicateId: string): DanglingReferences | undefined {
   const records = listReferringRecords(loft, duplicateId);
   if (records.length === 0) return undefined;
-  const target = loft.get('bird', getMergeTargetId(loft.stored(duplicateId)));
+  const target = findMergeSurvivor(loft, duplicateId);
   return target && { duplicateId, target, records };
 }
 

@@ -2,7 +2,7 @@ import type { Loft } from '@/lib/loft/loft';
 import type { StoredRecord } from '@/lib/records';
 
 import { listLoopLinks, type ParentLink } from './ancestry-loops';
-import { listOverwrittenGroups } from './conflicts';
+import { hasDependents, listOverwrittenGroups } from './conflicts';
 import {
   findDanglingReferences,
   findDuplicatePair,
@@ -16,6 +16,7 @@ export interface OverwrittenEdit {
   conflict: Conflict;
   current: StoredRecord;
   groups: string[][];
+  hasDependents: boolean;
 }
 
 export type Problem = { key: string } & (
@@ -36,7 +37,8 @@ export function listProblems(loft: Loft, report: IntegrityReport, conflicts: rea
     const current = loft.stored(conflict.losingVersion.id);
     const groups = listOverwrittenGroups(loft, conflict);
     if (current && groups.length > 0) {
-      problems.push({ kind: 'overwritten', key: conflict.id, edit: { conflict, current, groups } });
+      const edit = { conflict, current, groups, hasDependents: hasDependents(conflict) };
+      problems.push({ kind: 'overwritten', key: conflict.id, edit });
     }
   }
   for (const key of report.duplicateRingKeys) {

@@ -128,6 +128,11 @@ export const sync: typeof en.sync = {
     body: 'Während Ihrer Eingabe hat ein anderes Gerät eine derselben Angaben geändert. Das Speichern ersetzt jene Änderung durch Ihre.',
     agree: 'Meine Fassung speichern',
   },
+  discardedPrice: {
+    title: 'Preis der verworfenen Fassung entfernen?',
+    body: 'Die verworfene Fassung von {{ring}} hat eine eigene Buchung in Ihren Finanzen. Bleibt sie stehen, zählt sie weiter mit.',
+    keep: 'Buchung behalten',
+  },
   duplicate: {
     badge: 'Ring doppelt',
     text: 'Ist es dieselbe Taube, vereinen Sie beide. Sonst öffnen Sie eine und berichtigen ihren Ring.',

@@ -121,6 +121,11 @@ export const sync = {
     body: 'While you were typing, another device changed one of the same details. Saving replaces that change with yours.',
     agree: 'Save my version',
   },
+  discardedPrice: {
+    title: 'Remove the price of the discarded version?',
+    body: 'The version of {{ring}} that you discard has its own entry in your finances. If it stays, it still counts in your totals.',
+    keep: 'Keep the entry',
+  },
   duplicate: {
     badge: 'Duplicate ring',
     text: 'If this is one bird, merge the two. If not, open one and correct its ring.',
