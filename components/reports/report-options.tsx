@@ -17,8 +17,8 @@ import { breedName } from '@/lib/catalogue';
 import { findLatestOffspringSeason } from '@/lib/reports/offspring';
 import { listRegisterYears } from '@/lib/reports/register-entries';
 import type { ReportKind, ReportRequest, RequestOf } from '@/lib/reports/request';
-import { listShowSeasons } from '@/lib/reports/show-results';
 import { listVaccines, VACCINATION_WINDOWS, vaccinationWindowSetting } from '@/lib/reports/vaccinations';
+import { listJudgedSeasons } from '@/lib/shows/results';
 import { findShow, listShows, type ShowInfo } from '@/lib/shows/shows';
 import type { Wording } from '@/lib/text/wording';
 
@@ -96,7 +96,7 @@ function OffspringOptions({ request, onChange }: OptionsProps<'offspring'>) {
 function ShowOptions({ request, onChange }: OptionsProps<'shows'>) {
   const wording = useWording();
   const loft = useLoft();
-  const seasons = listShowSeasons(loft);
+  const seasons = listJudgedSeasons(loft);
   const show = request.showId ? findShow(loft, request.showId) : undefined;
   const season = show ? showSeasonOf(show.date) : (request.season ?? seasons[0]);
   const shows = listShows(loft).filter(({ date }) => showSeasonOf(date) === season);

@@ -43,6 +43,7 @@ export function useReport(request: ReportRequest) {
         paper,
         today,
         media,
+        isIncomplete: store.state.getState().damage.length > 0,
         vaccinationWindowDays,
         onProgress,
       });

@@ -2,7 +2,7 @@ import { DAYS_OVERDUE, eggsInNest, hatchDayOf, livingChicks, stageOf } from '@/l
 import type { Loft } from '@/lib/loft/loft';
 import { resultsOfBird } from '@/lib/loft/relations';
 import type { Bird, Brood, EggLoss } from '@/lib/records';
-import { getGermanScore } from '@/lib/shows/grades';
+import { getGermanScore, hasTopGrade } from '@/lib/shows/grades';
 import { plusDays, type Day } from '@/lib/time/day';
 
 const EMPTY_TALLY = {
@@ -62,7 +62,7 @@ function addOffspring(tally: Tally, loft: Loft, bird: Bird) {
   if (bird.marked) tally.marked += 1;
   for (const result of resultsOfBird(loft, bird.id)) {
     const score = getGermanScore(result);
-    if (score?.grade === 'v' || score?.grade === 'hv') tally.topGrades += 1;
+    if (hasTopGrade(result)) tally.topGrades += 1;
     if (score?.points) {
       tally.scoreCount += 1;
       tally.pointSum += score.points;

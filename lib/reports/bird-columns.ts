@@ -26,7 +26,7 @@ export function createBirdColumns({ loft, wording }: ReportContext) {
       label: t('reports.columns.rowNumber'),
       width: 40,
       align: 'right',
-      getCell: (_bird, index) => ({ text: String(index + 1) }),
+      getCell: (_item: unknown, index) => ({ text: String(index + 1) }),
     },
     ring: {
       label: t('birds.fields.ringNumber'),
@@ -94,9 +94,9 @@ export function createBirdColumns({ loft, wording }: ReportContext) {
 }
 
 /** Adapts a bird column to items that contain a bird. */
-export const adaptBirdColumn = (column: Column<Bird>): Column<{ bird: Bird }> => ({
+export const adaptBirdColumn = (column: Column<Bird>): Column<{ bird: Bird | undefined }> => ({
   ...column,
-  getCell: ({ bird }, index) => column.getCell(bird, index),
+  getCell: ({ bird }, index) => (bird ? column.getCell(bird, index) : {}),
 });
 
 /** Cocks and hens, and unsexed birds if there are any. */

@@ -1,3 +1,4 @@
+import { createLinkedResult } from '@/test/support/entry-records';
 import { createFullPedigree, createReportContext, extractText } from '@/test/support/report-records';
 import { make, makeBird } from '@/test/support/test-loft';
 
@@ -98,4 +99,14 @@ describe('the photo', () => {
     const { html } = await renderCertificate(records, { media: { readBytes: async () => undefined } });
     expect(html).not.toContain('<img');
   });
+});
+
+test.each([
+  ['the bird', 0],
+  ['its father', 1],
+])('a result of %s has the current name of a show that another device renamed', async (_name, index) => {
+  const birds = createFullPedigree(() => ({}));
+  const show = make('show', { name: 'Lipsia', date: '2024-12-07' });
+  const result = createLinkedResult(birds[index], show, { showName: 'Lispia', points: 96 });
+  expect(await renderText([...birds, show, result])).toContain('Lipsia');
 });

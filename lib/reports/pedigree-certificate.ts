@@ -9,6 +9,7 @@ import { getPedigree } from '@/lib/pedigree/pedigree';
 import { readNewestPhotoDataUri } from '@/lib/photos/bird-photos';
 import type { Bird } from '@/lib/records';
 import { compareResults, formatGradeWithAward, isJudged } from '@/lib/shows/grades';
+import { getShowOfResult } from '@/lib/shows/shows';
 import { Refusal } from '@/lib/text/message';
 import { yearOf } from '@/lib/time/day';
 
@@ -58,9 +59,10 @@ function describeSubject(
     .filter(isJudged)
     .sort(compareResults)
     .slice(0, MAX_RESULT_COUNT)
-    .map((result) =>
-      dotted(formatGradeWithAward(result, wording), `${result.showName} (${yearOf(result.date)})`),
-    );
+    .map((result) => {
+      const show = getShowOfResult(loft, result);
+      return dotted(formatGradeWithAward(result, wording), `${show.name} (${yearOf(show.date)})`);
+    });
   const facts = [
     { label: t('birds.fields.sex'), value: sex && t(`sex.${sex}`) },
     { label: t('birds.fields.breed'), value: breedName(loft, bird.breedId, language) },

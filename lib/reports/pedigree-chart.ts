@@ -7,6 +7,7 @@ import { breedName, colourName } from '@/lib/catalogue';
 import type { AncestorSlot, AncestorTree } from '@/lib/pedigree/ancestor-tree';
 import type { Bird } from '@/lib/records';
 import { findBestResult, formatGrade, formatGradeWithAward } from '@/lib/shows/grades';
+import { getShowOfResult } from '@/lib/shows/shows';
 
 import { fitParagraphs, type Paragraph } from './layout/fit-text';
 import { markup, type Markup } from './layout/markup';
@@ -75,7 +76,7 @@ function describeAncestor(
   return compact([
     ...paragraphs,
     result && { text: formatGradeWithAward(result, wording), className: 'grade', isBold: true, marginTop: 4 },
-    result && { text: result.showName, className: 'muted', fontSizeOffset: -1 },
+    result && { text: getShowOfResult(loft, result).name, className: 'muted', fontSizeOffset: -1 },
     { text: dotted(hatchDate, bird.origin), className: 'muted', fontSizeOffset: -1, marginTop: 4 },
   ]);
 }

@@ -81,3 +81,16 @@ test.each([
 ])('the default paper of region %s is %s', (regionCode, expected) => {
   expect(getDefaultPaper(regionCode)).toBe(expected);
 });
+
+describe('a report from a damaged store', () => {
+  const context = createReportContext([makeBird('A 1')], { isIncomplete: true });
+
+  test('says in its title that it is incomplete', async () => {
+    const { html } = await renderReport({ kind: 'register' }, context);
+    expect(html).toMatch(/\(incomplete\)<\/h1>/);
+  });
+
+  test('has a warning for the preview', async () => {
+    expect((await renderReport({ kind: 'flock' }, context)).warning).toContain('could not be read');
+  });
+});

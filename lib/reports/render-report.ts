@@ -8,7 +8,7 @@ import { renderShowResults } from './show-results';
 import { renderTopBirds } from './top-birds';
 import { renderVaccinationList } from './vaccination-list';
 
-export async function renderReport(request: ReportRequest, context: ReportContext): Promise<Report> {
+function renderByKind(request: ReportRequest, context: ReportContext): Promise<Report> {
   switch (request.kind) {
     case 'flock':
       return renderFlockList(request, context);
@@ -25,4 +25,11 @@ export async function renderReport(request: ReportRequest, context: ReportContex
     case 'register':
       return renderFlockRegister(request, context);
   }
+}
+
+export async function renderReport(request: ReportRequest, context: ReportContext): Promise<Report> {
+  const report = await renderByKind(request, context);
+  return context.isIncomplete
+    ? { ...report, warning: context.wording.t('transfer.sharedIncomplete') }
+    : report;
 }

@@ -58,3 +58,13 @@ test('hideNotes omits the judge’s remarks', async () => {
   expect(await renderHtml()).toContain('fuller crest');
   expect(await renderHtml({ hideNotes: true })).not.toContain('fuller crest');
 });
+
+test('names the season as the Shows screen does', async () => {
+  expect(await renderHtml()).toContain('Show season 2025/26');
+});
+
+test('lists the result of a bird that another device deleted', async () => {
+  const context = createReportContext([createResult(birds[0], { points: 95 })]);
+  const { html } = await renderShowResults({ kind: 'shows' }, context);
+  expect(extractResults(html)).toEqual(['Unknown (deleted): sg 95']);
+});

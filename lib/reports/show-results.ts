@@ -1,10 +1,12 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { showSeasonOf } from '@/lib/birds/age';
 import { dotted } from '@/lib/birds/labels';
 import type { Loft } from '@/lib/loft/loft';
 import type { Bird, ShowResult } from '@/lib/records';
-import { compareResults, formatGrade, getGermanScore, isJudged } from '@/lib/shows/grades';
+import { compareResults, formatGrade, hasTopGrade, isJudged } from '@/lib/shows/grades';
+import { listJudgedSeasons, summariseResults } from '@/lib/shows/results';
+import { formatShowSeason } from '@/lib/shows/sections';
 import { findShow, listShowResults, listShows, type ShowInfo } from '@/lib/shows/shows';
 import type { Wording } from '@/lib/text/wording';
 
@@ -15,17 +17,10 @@ import { renderTableReport, type Report, type ReportContext } from './report';
 import type { RequestOf } from './request';
 
 interface ResultRow {
-  bird: Bird;
+  /** Undefined if another device deleted the bird while this result was added. */
+  bird: Bird | undefined;
   result: ShowResult;
 }
-
-/** Shows with at least one judged bird, latest first. */
-const listJudgedShows = (loft: Loft): ShowInfo[] =>
-  listShows(loft).filter((show) => listShowResults(loft, show).some(isJudged));
-
-/** Newest first. */
-export const listShowSeasons = (loft: Loft): number[] =>
-  uniq(listJudgedShows(loft).map(({ date }) => showSeasonOf(date)));
 
 /** The shows that `request` covers, in chronological order, and the subtitle that names them. */
 function selectShows({ season, showId }: RequestOf<'shows'>, { loft, wording, today }: ReportContext) {
@@ -33,11 +28,11 @@ function selectShows({ season, showId }: RequestOf<'shows'>, { loft, wording, to
     const show = findShow(loft, showId);
     return { shows: compact([show]), subtitle: show?.name };
   }
-  const shows = listJudgedShows(loft).reverse();
-  const selectedSeason = season ?? listShowSeasons(loft)[0] ?? showSeasonOf(today);
+  const shows = listShows(loft).reverse();
+  const selectedSeason = season ?? listJudgedSeasons(loft)[0] ?? showSeasonOf(today);
   return {
     shows: shows.filter(({ date }) => showSeasonOf(date) === selectedSeason),
-    subtitle: wording.t('shows.season', { season: selectedSeason }),
+    subtitle: wording.t('shows.season', { season: formatShowSeason(selectedSeason) }),
   };
 }
 
@@ -46,21 +41,17 @@ function listResultRows(loft: Loft, show: ShowInfo, { showId }: RequestOf<'shows
   return listShowResults(loft, show)
     .filter((result) => showId || isJudged(result))
     .sort(compareResults)
-    .flatMap((result) => {
-      const bird = loft.get('bird', result.birdId);
-      return bird ? [{ bird, result }] : [];
-    });
+    .map((result) => ({ bird: loft.get('bird', result.birdId), result }));
 }
 
 function countResults(results: readonly ShowResult[], { t, number }: Wording): Figure[] {
-  const topGradeCount = results.filter((result) =>
-    ['v', 'hv'].includes(getGermanScore(result)?.grade ?? ''),
-  ).length;
+  const { birdCount, unjudgedCount, awardCount } = summariseResults(results);
+  const topGradeCount = results.filter(hasTopGrade).length;
   return compact([
-    { label: t('reports.figures.birds'), value: number(uniq(results.map(({ birdId }) => birdId)).length) },
-    { label: t('reports.figures.results'), value: number(results.filter(isJudged).length) },
+    { label: t('reports.figures.birds'), value: number(birdCount) },
+    { label: t('reports.figures.results'), value: number(results.length - unjudgedCount) },
     topGradeCount > 0 && { label: t('reports.figures.topGrades'), value: number(topGradeCount) },
-    { label: t('shows.awards'), value: number(results.filter(({ award }) => award).length) },
+    { label: t('shows.awards'), value: number(awardCount) },
   ]);
 }
 
@@ -78,7 +69,9 @@ export function renderShowResults(request: RequestOf<'shows'>, context: ReportCo
 
   const { rowNumber, ring, sex, breedAndColour } = createBirdColumns(context);
   const columns: Column<ResultRow>[] = [
-    ...[rowNumber, ring, sex, breedAndColour].map(adaptBirdColumn),
+    rowNumber,
+    { ...ring, getCell: ({ bird }) => (bird ? ring.getCell(bird) : { text: t('birds.deletedBird') }) },
+    ...[sex, breedAndColour].map(adaptBirdColumn),
     {
       label: t('shows.fields.className'),
       width: 96,

@@ -26,7 +26,7 @@ export interface Vaccination extends Pick<HealthEntry, 'date' | 'product' | 'bat
   birds: Bird[];
 }
 
-export interface VaccinationFilter {
+interface VaccinationFilter {
   /** Selects the birds entered for it, if any, and replaces today as the end of the window. */
   show?: ShowInfo;
   product?: string;

@@ -23,6 +23,10 @@ export const isJudged = ({ grade, points, award }: Score & Pick<ShowResult, 'awa
 export const getGermanScore = ({ grade, points }: Score): GermanScore | undefined =>
   points === undefined && US_GRADES.includes(grade) ? undefined : parseGermanScore(grade, points);
 
+/** Whether the grade is v or hv on the German scale. */
+export const hasTopGrade = (score: Score): boolean =>
+  ['v', 'hv'].includes(getGermanScore(score)?.grade ?? '');
+
 /** A German grade without points counts as its lowest value; other text ranks just above 0 points. */
 function getRankingPoints(result: ShowResult): number {
   if (result.points !== undefined) return result.points;

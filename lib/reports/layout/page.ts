@@ -18,6 +18,8 @@ export interface PageContext {
   breeder: Breeder;
   paper: Paper;
   today: Day;
+  /** The store is damaged, so records may be missing. The title and the file name say so. */
+  isIncomplete?: boolean;
 }
 
 export interface PageOptions {
@@ -39,7 +41,7 @@ export interface PagedDocument extends PrintDocument {
   viewportWidth: number;
 }
 
-export interface PageLayout {
+interface PageLayout {
   /** The area between header and footer, in CSS pixels. */
   contentSize: Size;
   /** Takes the content of each page, which must fit `contentSize`. */
@@ -100,8 +102,11 @@ function layOutHeader({ title, subtitle }: PageOptions, { breeder, wording }: Pa
  * prints 90 pixels per inch, shrink to the 96 of Chromium.
  */
 export function createPageLayout(options: PageOptions, context: PageContext): PageLayout {
-  const { title, subtitle, fileNameSuffix = context.today, orientation = 'portrait', legend = [] } = options;
-  const { wording } = context;
+  const { subtitle, fileNameSuffix = context.today, orientation = 'portrait', legend = [] } = options;
+  const { wording, isIncomplete } = context;
+  const title = isIncomplete
+    ? `${options.title} (${wording.t('transfer.fileNames.incomplete')})`
+    : options.title;
   const margins = MARGINS[orientation];
   const pageSize = getPageSize(context.paper, orientation);
   const pageWidth = Math.floor(pageSize.width * PIXELS_PER_POINT);
@@ -109,7 +114,7 @@ export function createPageLayout(options: PageOptions, context: PageContext): Pa
   const viewportWidth = pageWidth + 2 * PREVIEW_GUTTER;
   const width = pageWidth - margins.left - margins.right;
   const height = pageHeight - margins.top - margins.bottom;
-  const header = layOutHeader(options, context, width);
+  const header = layOutHeader({ title, subtitle }, context, width);
 
   const printedOn = wording.t('reports.printedOn', { date: wording.day(context.today) });
   const legendItems = legend.map(
