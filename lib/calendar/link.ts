@@ -1,4 +1,4 @@
-import { isEqual, Mutex } from 'es-toolkit';
+import { isEqual, limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { LoftStore } from '@/lib/loft/store';
@@ -34,12 +34,7 @@ async function runWrites(writes: readonly (() => Promise<void>)[], onProgress?: 
 export function createCalendarLink({ device, store, deviceCalendar, clock, getWording }: LinkDependencies) {
   const state = createStore<{ problem: LinkProblem | undefined }>(() => ({ problem: undefined }));
   const setProblem = (problem: LinkProblem | undefined) => state.setState({ problem });
-  const mutex = new Mutex();
-
-  async function runExclusively(operation: () => Promise<void>) {
-    await mutex.acquire();
-    await operation().finally(() => mutex.release());
-  }
+  const runExclusively = limitAsync((operation: () => Promise<void>) => operation(), 1);
 
   async function buildPlanInput(link: Link): Promise<PlanInput> {
     return {

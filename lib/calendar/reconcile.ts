@@ -53,7 +53,7 @@ export interface PlanInput {
   deviceCalendar: DeviceCalendar;
 }
 
-export interface UpdatePlan {
+interface UpdatePlan {
   creations: EventContent[];
   updates: DeviceEvent[];
   deletions: DeviceEvent[];

@@ -1,4 +1,4 @@
-import { isEqual, Mutex } from 'es-toolkit';
+import { isEqual, limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { planReminders, reminderSetting, type Reminder, type Reminders } from '@/lib/breeding/reminders';
@@ -7,7 +7,7 @@ import type { DeviceStore } from '@/lib/storage/device-store';
 import type { Wording } from '@/lib/text/wording';
 import type { Clock } from '@/lib/time/day';
 
-export type ReminderProblem = 'permissionDenied' | 'schedulingFailed';
+type ReminderProblem = 'permissionDenied' | 'schedulingFailed';
 
 interface SchedulerDependencies {
   device: DeviceStore;
@@ -31,7 +31,6 @@ export function createReminderScheduler({
       nextReminder: undefined,
     }),
   );
-  const mutex = new Mutex();
   const getChannelName = () => getWording().t('reminders.title');
   /** `undefined` while the pending notifications are unknown: at start and after a failure. */
   let scheduled: Reminder[] | undefined;
@@ -50,17 +49,14 @@ export function createReminderScheduler({
     state.setState({ problem: isDenied ? 'permissionDenied' : undefined, nextReminder: planned[0] });
   }
 
-  /** Never rejects: a failure is reported in `state`. */
-  async function refreshReminders() {
-    await mutex.acquire();
-    try {
-      await scheduleReminders();
-    } catch {
-      state.setState({ problem: 'schedulingFailed', nextReminder: undefined });
-    } finally {
-      mutex.release();
-    }
-  }
+  /** Calls run one at a time and never reject: a failure is reported in `state`. */
+  const refreshReminders = limitAsync(
+    () =>
+      scheduleReminders().catch(() =>
+        state.setState({ problem: 'schedulingFailed', nextReminder: undefined }),
+      ),
+    1,
+  );
 
   async function saveSetting(changes: Partial<typeof reminderSetting.initial>) {
     await device.set(reminderSetting, { ...device.get(reminderSetting), ...changes });

@@ -8,7 +8,7 @@ import { monthOf, yearOf } from '@/lib/time/day';
 
 import { normaliseCategory } from './categories';
 
-export type Totals = Record<FinanceType | 'balance', number>;
+type Totals = Record<FinanceType | 'balance', number>;
 
 /** All amounts are cents of `currency`. */
 export interface SeasonSummary extends Totals {

@@ -11,7 +11,7 @@ import { yearOf } from '@/lib/time/day';
 export type HealthDetails = Pick<HealthEntry, 'date' | 'kind' | 'product' | 'dose' | 'batch' | 'notes'>;
 
 /** The entries that differ only in `birdId`, such as one vaccination of the whole flock. */
-export interface HealthGroup {
+interface HealthGroup {
   key: string;
   firstEntry: HealthEntry;
   entryCount: number;

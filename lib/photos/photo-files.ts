@@ -1,4 +1,4 @@
-import { Mutex, noop } from 'es-toolkit';
+import { limitAsync, noop } from 'es-toolkit';
 
 import { breathe, type OnProgress } from '@/lib/time/slices';
 import type { PhotoFile } from '@/lib/transfer/export-format';
@@ -6,17 +6,8 @@ import { rethrowAsRefusal } from '@/lib/transfer/rethrow';
 
 import type { MediaStore } from './media';
 
-const photoFileMutex = new Mutex();
-
 /** Keeps the cleanup from removing a file whose record an import is about to bring back. */
-export async function lockPhotoFiles<Result>(task: () => Promise<Result>): Promise<Result> {
-  await photoFileMutex.acquire();
-  try {
-    return await task();
-  } finally {
-    photoFileMutex.release();
-  }
-}
+export const lockPhotoFiles = limitAsync(<Result>(task: () => Promise<Result>) => task(), 1);
 
 /** Ignores failures, since the cleanup later finds any file without a record. */
 export async function discardPhotoFiles(media: MediaStore, paths: readonly string[]): Promise<void> {

@@ -2,7 +2,7 @@ import { searchKey } from '@/lib/text/compare';
 
 /** Best first. */
 export const GERMAN_GRADES = ['v', 'hv', 'sg', 'g', 'b', 'u', 'o.B.', 'n.a.'] as const;
-export type GermanGrade = (typeof GERMAN_GRADES)[number];
+type GermanGrade = (typeof GERMAN_GRADES)[number];
 
 /** `points` are in descending order. */
 export const GERMAN_SCALE: Record<GermanGrade, { fullName: string; points: readonly number[] }> = {

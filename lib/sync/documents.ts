@@ -10,7 +10,7 @@ const RESERVED_FIELDS = ['type', 'syncedAt', 'writeId', 'baseUpdatedAt', 'escape
 /** Leaves room for the ledger entry that may have to wrap the document. */
 const MAX_DOCUMENT_CHARS = MAX_ROW_CHARS - 5000;
 
-export interface WriteMetadata {
+interface WriteMetadata {
   /** Identifies the batch, so that a device recognises its own write after a lost reply. */
   writeId: string;
   /** The `updatedAt` of the version to replace; `null` if the document is not expected to exist. */

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '@/lib/text/message';
@@ -21,7 +21,6 @@ export function createSync(dependencies: SyncDependencies) {
   const { cloud, store, device, secrets, startTimer = startSystemTimer } = dependencies;
   const state = createStore(() => INITIAL_STATE);
   const integrity = createIntegrityMonitor(store, startTimer);
-  const commandLock = new Mutex();
   let worker: Worker | undefined;
   let isStarted = false;
 
@@ -41,9 +40,8 @@ export function createSync(dependencies: SyncDependencies) {
     worker = cloud && hasWork ? startWorker({ ...dependencies, cloud, startTimer }, state) : undefined;
   }
 
-  /** Runs `command` while the worker is stopped. Rejects with a `Refusal` if a cloud request fails. */
-  async function runCommand(command: () => Promise<unknown>): Promise<void> {
-    await commandLock.acquire();
+  /** Runs one `command` at a time, with the worker stopped. Rejects with a `Refusal` if a cloud request fails. */
+  const runCommand = limitAsync(async (command: () => Promise<unknown>) => {
     try {
       worker?.stop();
       await command();
@@ -51,9 +49,8 @@ export function createSync(dependencies: SyncDependencies) {
       throw error instanceof CloudError ? new Refusal(`sync.errors.${error.kind}`) : error;
     } finally {
       restartWorker();
-      commandLock.release();
     }
-  }
+  }, 1);
 
   async function loadAccountManager() {
     if (!cloud) throw new Refusal('common.notAvailable');

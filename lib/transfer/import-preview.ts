@@ -20,7 +20,7 @@ export const DIFFERENCES = [
   'deletedOnDevice',
   'unchanged',
 ] as const;
-export type Difference = (typeof DIFFERENCES)[number];
+type Difference = (typeof DIFFERENCES)[number];
 
 export interface ImportPreview {
   file: ImportFile;

@@ -9,7 +9,7 @@ import type { Content, Files, Source } from './files';
 const snapshotKindSchema = z.enum(['daily', 'import', 'incomplete']);
 export type SnapshotKind = z.infer<typeof snapshotKindSchema>;
 
-export interface SnapshotMetadata {
+interface SnapshotMetadata {
   /** Orders snapshots regardless of the device clock. */
   sequence: number;
   kind: SnapshotKind;
