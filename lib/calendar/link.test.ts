@@ -90,6 +90,13 @@ describe('problems', () => {
     expect([getProblem(link), deviceCalendar.events]).toEqual(['calendarMissing', []]);
   });
 
+  test('another calendar that has the linked id on a new phone is not written to', async () => {
+    const { link, deviceCalendar } = await openLinkedLoft();
+    Object.assign(deviceCalendar, { calendars: [{ ...HOME_CALENDAR, title: 'Work' }], events: [] });
+    await link.refreshLink();
+    expect([getProblem(link), deviceCalendar.events]).toEqual(['calendarMissing', []]);
+  });
+
   test('a failed write is reported until a refresh succeeds', async () => {
     const { link, deviceCalendar } = await openUnlinkedLoft();
     deviceCalendar.loseReplyAfter(1);

@@ -46,10 +46,12 @@ export function createCalendarLink({ device, store, deviceCalendar, clock, getWo
     };
   }
 
-  async function findAccessProblem({ calendarId }: Link): Promise<LinkProblem | undefined> {
+  async function findAccessProblem({ calendarId, calendarTitle }: Link): Promise<LinkProblem | undefined> {
     if (!(await deviceCalendar.isPermitted())) return 'permissionDenied';
     const calendars = await deviceCalendar.listCalendars();
-    return calendars.some(({ id }) => id === calendarId) ? undefined : 'calendarMissing';
+    // Android's ids are row numbers, so after a transfer to a new phone another calendar can have this id.
+    const isPresent = calendars.some(({ id, title }) => id === calendarId && title === calendarTitle);
+    return isPresent ? undefined : 'calendarMissing';
   }
 
   async function writeChanges(link: Link, onProgress?: OnProgress) {
