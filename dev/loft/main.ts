@@ -31,6 +31,11 @@ async function main([name = '', ...args]: string[]) {
   process.stdout.write(`${await command.run(...args)}\n`);
 }
 
+// EPIPE only means that the reader, such as `head`, has closed the pipe.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 main(process.argv.slice(2)).catch((error: Error) => {
   console.error(error instanceof Refusal ? wordingIn('en').say(error) : error.message);
   process.exitCode = 1;

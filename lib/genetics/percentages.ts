@@ -8,12 +8,13 @@ const TENTHS_IN_TOTAL = 1000;
 const removeNoise = (tenths: number) => Math.round(tenths * 1e9) / 1e9;
 
 /**
- * Sorts `rows` by probability, then by name, and adds percentages with one decimal that sum to exactly 100
- * (largest remainder). The probabilities must sum to 1.
+ * Sorts `rows` by probability, then by name, and adds percentages with one decimal that sum to exactly
+ * `totalPercent` (largest remainder). That must be the sum of the probabilities, rounded up or down to 0.1 %.
  */
 export function addPercentages<Row extends { probability: number }>(
   rows: readonly Row[],
   getName: (row: Row) => string,
+  totalPercent = 100,
 ): (Row & { percent: number })[] {
   const shares = rows
     .map((row) => {
@@ -21,7 +22,7 @@ export function addPercentages<Row extends { probability: number }>(
       return { row, name: getName(row), exact, tenths: Math.floor(exact), remainder: removeNoise(exact % 1) };
     })
     .sort((a, b) => b.exact - a.exact || compareText(a.name, b.name));
-  const missingCount = TENTHS_IN_TOTAL - sumBy(shares, ({ tenths }) => tenths);
+  const missingCount = Math.round(totalPercent * 10) - sumBy(shares, ({ tenths }) => tenths);
   const byRemainder = [...shares].sort((a, b) => b.remainder - a.remainder);
   for (const share of byRemainder.slice(0, missingCount)) share.tenths += 1;
   return shares.map(({ row, tenths }) => ({ ...row, percent: tenths / 10 }));

@@ -65,6 +65,7 @@ describe('ring year', () => {
     ['A 1;2042;', '2 invalidYear'],
     ['D 9 24 AB 1;204;', '2 replacedYear'],
     ['D 9 14 AB 1;;19.5.24', '2 yearsDisagree'],
+    ['A 1;2024;24.05.19', '2 yearsDisagree'],
   ])('in %s is reported as %s', async (line, expected) => {
     const { problems } = await planFile(['Ring;Year;Hatched', line]);
     expect(problems).toEqual([expected]);
@@ -135,6 +136,14 @@ describe('sex', () => {
     const { birds, problems } = await planFile(createColumn('Sex', [value, 'm', 'w']));
     expect(birds[0].sex).toBe('unknown');
     expect(problems).toEqual(['2 unknownSex']);
+  });
+
+  test.each([
+    ['unknown', ['T']],
+    ['hen', ['C', 'M', 'F']],
+  ])('H is %s beside %j', async (expected, otherValues) => {
+    const { birds } = await planFile(createColumn('Sex', ['H', ...otherValues]));
+    expect(birds[0].sex).toBe(expected);
   });
 
   test('symbols that Excel saved as question marks are reported', async () => {

@@ -1,3 +1,5 @@
+import type { Sex } from '@/lib/records';
+
 import { recognizeHeading, type Field } from './headings';
 import { indexKeywords, toKeyword } from './keywords';
 import type { ProblemCause } from './problem';
@@ -124,12 +126,15 @@ function assignParentIds(columns: Column[]): void {
   for (const column of parentColumns) if (!isIdReference(column)) column.field = 'labelledNote';
 }
 
-/** Programs for racing pigeons have no breed, so breeders of show pigeons enter it as the strain. */
-function assignStrainAsBreed(columns: Column[]): void {
-  const strain = findUnassigned(columns, /^strain$/);
-  if (!strain || findField(columns, 'breed')) return;
-  const breedCount = strain.samples.filter(findBuiltInBreed).length;
-  if (breedCount > strain.samples.length / 2) strain.field = 'breed';
+/** British breeders call a breed a variety, and programs for racing pigeons offer only a strain. */
+function assignFallbackBreed(columns: Column[]): void {
+  if (findField(columns, 'breed')) return;
+  const column = columns.find(
+    ({ heading, samples }) =>
+      /^(strain|variety)$/.test(toKeyword(heading)) &&
+      samples.filter(findBuiltInBreed).length > samples.length / 2,
+  );
+  if (column) column.field = 'breed';
 }
 
 /** Paper forms have the columns `1,0` and `0,1`, with a tick in one of them. */
@@ -139,6 +144,23 @@ function assignSexTicks(columns: Column[]): void {
     const holdsTicks = samples.every((text) => parseBoolean(text) !== undefined);
     if (field === 'labelledNote' && parseDefaults(heading)?.sex && holdsTicks) column.field = 'sexTick';
   }
+}
+
+/** Lists of young birds name the parents' rings under `Täuber` and `Täubin`, or `1,0` and `0,1`. */
+function assignFallbackParents(columns: Column[]): void {
+  if (findField(columns, 'father') || findField(columns, 'mother')) return;
+  const findRingsOfSex = (sex: Sex) =>
+    columns.find(
+      ({ field, heading, samples }) =>
+        field === 'labelledNote' &&
+        parseDefaults(heading)?.sex === sex &&
+        samples.some((text) => /\d/.test(text)),
+    );
+  const father = findRingsOfSex('cock');
+  const mother = findRingsOfSex('hen');
+  if (!father || !mother) return;
+  Object.assign(father, { field: 'father', warning: 'assumedParentColumn' });
+  Object.assign(mother, { field: 'mother', warning: 'assumedParentColumn' });
 }
 
 /** Excel replaces ♂ and ♀ with question marks when it saves a CSV file as Windows-1252. */
@@ -160,10 +182,11 @@ export function detectColumns(headings: readonly string[], dataRows: readonly Ce
   if (detectDialect(headings) === 'pigeonPlanner') assignPigeonPlannerFields(columns);
   assignFallbackRing(columns);
   assignParentIds(columns);
+  assignFallbackBreed(columns);
   resolveRepeatedFields(columns);
   assignRingPrefixes(columns);
-  assignStrainAsBreed(columns);
   assignSexTicks(columns);
+  assignFallbackParents(columns);
   flagLostSexSymbols(columns, dataRows);
   return columns;
 }

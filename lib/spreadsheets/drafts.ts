@@ -8,7 +8,7 @@ import type { Bird, FieldsOf } from '@/lib/records';
 import type { BirdRow } from './bird-rows';
 
 /** The fields that an import fills in where an existing bird has no value. */
-export const MERGED_FIELDS = [
+const MERGED_FIELDS = [
   'sex',
   'hatchDate',
   'breedId',

@@ -47,8 +47,11 @@ export function getHeadings(rows: readonly Cell[][], headerIndex: number): strin
 const RING_SCORE = 100;
 
 function scoreHeader({ rows }: Sheet, index: number): number {
-  const fields = new Set(getHeadings(rows, index).flatMap((heading) => recognizeHeading(heading) ?? []));
-  return fields.size + (fields.has('ring') && fields.size > 1 ? RING_SCORE : 0);
+  const headings = getHeadings(rows, index);
+  const fields = new Set(headings.flatMap((heading) => recognizeHeading(heading) ?? []));
+  if (!fields.has('ring') || fields.size === 1) return fields.size;
+  // `1,0` and `0,1` count too, since they replace `Eltern` or `Geschlecht` in the row above.
+  return RING_SCORE + fields.size + headings.filter(parseSexText).length;
 }
 
 /**

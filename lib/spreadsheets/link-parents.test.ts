@@ -30,6 +30,25 @@ test.each(['TR 310', '22 TR 310', '310', 'TR 310/22', 'D922TR310'])(
   },
 );
 
+test.each(['D 9 22 TR 310', 'TR 310 blau', 'TR 310 (Zukauf)'])(
+  'the long form %s is linked and reported',
+  async (text) => {
+    const { birds, problems } = await planRows([`C 1;2024;;${text};`, 'TR 310;2022;m;;']);
+    expect(birds).toMatchObject([{ father: 'TR 310' }, {}]);
+    expect(problems).toEqual(['2 assumedParent']);
+  },
+);
+
+test('a full ring of another year is no long form', async () => {
+  const { birds } = await planRows(['C 1;2024;;D 9 21 TR 310;', 'TR 310;2022;m;;']);
+  expect(birds[0].father).toBe('D 9 21 TR 310');
+});
+
+test('an ancestor written with and without its year is one bird', async () => {
+  const { rings } = await planRows(['C 1;2024;;ZZ 9/19;', 'C 2;2024;;ZZ 9;']);
+  expect(rings).toEqual(['C 1', 'C 2', 'ZZ 9/19']);
+});
+
 test('B 122 is no short form of B 1/22', async () => {
   const { birds } = await planRows(['C 1;2024;;B 122;', 'B 1/22;2022;m;;']);
   expect(birds[0].father).toBe('B 122');

@@ -7,6 +7,7 @@ import { MAX_RING, type Bird } from '@/lib/records';
 import { inSlices, progressBetween, type OnProgress } from '@/lib/time/slices';
 
 import type { Draft, RowDraft } from './drafts';
+import { sortOldestFirst } from './link-order';
 import { createParentIndex, type ParentIndex } from './parent-index';
 import type { Problem, ProblemCause } from './problem';
 import type { ParentReference } from './row-identity';
@@ -164,9 +165,7 @@ export async function linkParents(
   const parentIds = new Set(birds.flatMap(({ fatherId, motherId }) => [fatherId, motherId]));
   const state = { ...context, index, draftLoft: loftOf(birds), parentIds, otherDrafts };
 
-  // In this order a bird is linked before it has children, so the cycle check rarely has to run.
-  const oldestFirst = [...rowDrafts].sort((a, b) => a.bird.ringYear - b.bird.ringYear);
-  const links = oldestFirst.flatMap(listLinks);
+  const links = (await sortOldestFirst(rowDrafts, index)).flatMap(listLinks);
   await applyLinks(links, state, progressBetween(onProgress, 0.4, 1));
   return otherDrafts;
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 
 import { runsOf } from '@/lib/text/compare';
 
@@ -6,19 +6,25 @@ import { getCell } from './data-rows';
 import type { Draft } from './drafts';
 import type { ParentReference } from './row-identity';
 
+/** As in `AB 123/24`. */
+const TRAILING_YEAR = /([A-Z] ?\d+) ?\/ ?(19|20)?\d\d$/;
+/** As in `AB 123 blau` and `AB 123 (Zukauf)`. */
+const TRAILING_REMARK = /(\d)[ ,(]+\p{L}{3}\D*$/u;
+
 const toExactKey = (ring: string): string => runsOf(ring).join(' ') || ring;
 
 /** Excel drops the leading zeros of a number. */
 const toLooseKey = (runs: string[]): string => runs.join(' ').replace(/\b0+(?=\d)/g, '');
 
-/** The other ways in which breeders name a bird: the last parts of its ring, no spaces, or its name. */
+/** The other ways in which breeders name a bird: the end of its ring, no spaces, no year, or its name. */
 function createLooseKeys({ bird, row }: Draft): Set<string> {
   const runs = runsOf(bird.ringNumber);
   const endings = runs.map((_, start) => runs.slice(start));
   const name = row ? getCell(row.source, 'name').text : '';
   // Without separators, a short ring such as `3-12` would equal another ring.
   const unspaced = runs.length > 3 ? [runs.join('')] : [];
-  return new Set([...endings, unspaced, runsOf(name)].map(toLooseKey));
+  const withoutYear = runsOf(bird.ringNumber.replace(TRAILING_YEAR, '$1'));
+  return new Set([...endings, unspaced, withoutYear, runsOf(name)].map(toLooseKey));
 }
 
 function addToIndex(index: Map<string, Draft[]>, key: string, draft: Draft): void {
@@ -45,6 +51,12 @@ export function createParentIndex() {
     );
   }
 
+  /** `D 9 24 AB 123` can mean a bird that is listed as `AB 123`. A serial number alone is too little evidence. */
+  function findByEnding(runs: string[]): Draft[] {
+    const endings = range(1, runs.length - 1).map((start) => runs.slice(start));
+    return endings.flatMap((ending) => byExactKey.get(ending.join(' ')) ?? []);
+  }
+
   return {
     add(draft: Draft): void {
       addToIndex(byExactKey, toExactKey(draft.bird.ringNumber), draft);
@@ -55,12 +67,13 @@ export function createParentIndex() {
     findExact: ({ ring, year }: ParentReference): Draft[] =>
       filterByYear(byExactKey.get(toExactKey(ring)), year),
     findLoose({ ring, year }: ParentReference): Draft[] {
-      const runs = runsOf(ring);
+      const runs = runsOf(ring.replace(TRAILING_REMARK, '$1'));
       const drafts = uniq([
         ...(byLooseKey.get(toLooseKey(runs)) ?? []),
         ...(byLooseKey.get(ring) ?? []),
         ...findWithYearRun(runs.slice(1), runs[0]),
         ...findWithYearRun(runs.slice(0, -1), runs.at(-1)),
+        ...(year ? findByEnding(runs) : []),
       ]);
       return filterByYear(drafts, year);
     },

@@ -39,6 +39,7 @@ const OUTCOMES = {
   assumedParent: 'assumed',
   assumedAncestorYear: 'assumed',
   assumedRingColumn: 'assumed',
+  assumedParentColumn: 'assumed',
   repeatedColumn: 'assumed',
   lostSexSymbols: 'assumed',
   sheetNameDefaults: 'assumed',

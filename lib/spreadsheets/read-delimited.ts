@@ -13,15 +13,20 @@ const DELIMITERS = [';', '\t', ',', '|'] as const;
 const SAMPLE_LENGTH = 8192;
 /** Lists of rings have too few words for chardet to tell one single-byte code page from another. */
 const UNICODE_ENCODING = /^UTF-/;
+/** Excel's "CSV", "CSV (Macintosh)" and "CSV (MS-DOS)". The first wins a tie. */
+const CODE_PAGES = ['windows-1252', 'macintosh', 'cp850'] as const;
+const UMLAUT_IN_WORD = /[A-Za-z][äöü][a-zß]|(ei|ro)ß/g;
 
 function decodeText(bytes: Uint8Array): string {
   // chardet needs seconds for a large file, and only non-ASCII bytes carry information.
   const firstNonAscii = bytes.findIndex((byte) => byte > 0x7f);
-  const sample = bytes.subarray(Math.max(0, firstNonAscii)).subarray(0, SAMPLE_LENGTH);
+  const sample = bytes.subarray(Math.max(0, firstNonAscii - SAMPLE_LENGTH / 2)).subarray(0, SAMPLE_LENGTH);
   const match = analyse(sample).find(
     ({ name, confidence }) => UNICODE_ENCODING.test(name) && confidence > 10,
   );
-  return iconv.decode(bytes, match?.name ?? 'windows-1252');
+  const countUmlauts = (codePage: string) =>
+    iconv.decode(sample, codePage).match(UMLAUT_IN_WORD)?.length ?? 0;
+  return iconv.decode(bytes, match?.name ?? maxBy(CODE_PAGES, countUmlauts));
 }
 
 const toCells = (values: string[]): Cell[] => values.map((value) => ({ text: normalizeText(value) }));
@@ -51,9 +56,7 @@ function findMergedRowIndex(data: string[][], delimiter: string): number {
   return data.findIndex((values) => values.some(spansRows));
 }
 
-export async function readDelimited(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
-  // Pigeon Planner ends rows with CR CR LF on Windows.
-  const text = decodeText(bytes).replace(/\r*\n|\r/g, '\n');
+export async function parseDelimited(text: string, onProgress?: OnProgress): Promise<Cell[][]> {
   await breathe();
   const delimiter = chooseDelimiter(text);
   const { data, errors } = Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), { delimiter });
@@ -64,5 +67,11 @@ export async function readDelimited(bytes: Uint8Array, onProgress?: OnProgress):
 
   const rows: Cell[][] = [];
   await inSlices(data, (values) => rows.push(toCells(values)), onProgress);
-  return { name: '', format: 'delimited', isHidden: false, rows };
+  return rows;
+}
+
+export async function readDelimited(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
+  // Pigeon Planner ends rows with CR CR LF on Windows.
+  const text = decodeText(bytes).replace(/\r*\n|\r/g, '\n');
+  return { name: '', format: 'delimited', isHidden: false, rows: await parseDelimited(text, onProgress) };
 }

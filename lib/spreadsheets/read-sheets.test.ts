@@ -26,6 +26,16 @@ describe('delimited text', () => {
     expect(birds).toMatchObject([{ colour: 'Blaugehämmert', notes: '25 € à weiß' }]);
   });
 
+  test.each([
+    ['macintosh', 'Mövchen'],
+    ['macintosh', 'weiß'],
+    ['cp850', 'Kölner Tümmler'],
+    ['windows-1252', '„Max“ † 25 €…'],
+  ])('decodes %s from the text %s', async (encoding, notes) => {
+    const { birds } = await planFile(iconv.encode(`Ring;Jahr;Notiz\nA 1;2024;${notes}`, encoding));
+    expect(birds).toMatchObject([{ notes }]);
+  });
+
   test('decodes Windows-1252 whose only umlaut is the last byte of a long file', async () => {
     const text = `Ring;Jahr;Notiz${'\n'.repeat(20_000)}A 1;2024;weiß`;
     const { birds } = await planFile(iconv.encode(text, 'windows-1252'));
@@ -41,6 +51,8 @@ describe('delimited text', () => {
     ['a sep line', 'sep=;\nRing;Jahr;Sex;Notes\nA 1;2024;1,0;groß, stark'],
     ['spaces before quotes', 'Ring, Jahr, Sex, Notes\nA 1, 2024, "1,0", "groß, stark"'],
     ['unquoted commas', 'Ring,Jahr,Sex,Notes\nA 1,2024,1,0,groß, stark'],
+    ['lines that Excel saved as one cell', '"Ring,Jahr,Sex,""Notes""";\n"A 1,2024,m,""groß, stark""";'],
+    ['quoted lines', '"Ring;Jahr;Sex;Notes"\n"A 1;2024;1,0;groß, stark"'],
     ['CR line ends', 'Ring;Jahr;Sex;Notes\rA 1;2024;1,0;groß, stark\r'],
     ['mixed line ends', 'Ring;Jahr;Sex;Notes\r\n;;;\nA 1;2024;1,0;groß, stark\r\n'],
     ['no-break spaces and NUL', 'Ring;Jahr;Sex;Notes\nA\u00a01;2024\0;1,0;groß,\u00a0stark'],
@@ -72,6 +84,12 @@ describe('workbooks', () => {
     expect(birds).toMatchObject([{ ringNumber: '0047', hatchDate: '2024-05-19', notes: 'Füße' }]);
   });
 
+  test('splits comma-separated lines in the first column', async () => {
+    const rows = [['Ring,"Year","Notes"'], ['0047,"2024","zahm', ' groß"']];
+    const { birds } = await planFile(createXlsx({ List: rows }));
+    expect(birds).toMatchObject([{ ringNumber: '0047', ringYear: 2024, notes: 'zahm; groß' }]);
+  });
+
   test('reads the 1904 date system', async () => {
     const workbook = createWorkbook({
       List: [
@@ -87,6 +105,7 @@ describe('workbooks', () => {
   test.each([
     [{ t: 'n', v: 47, z: '0000' }, '0047'],
     [{ t: 'n', v: 47, z: '"AB "000' }, 'AB 047'],
+    [{ t: 'n', v: 1234, z: '#,##0.00' }, '1234'],
     [{ t: 'n', v: 276012345678901 }, '276012345678901'],
     [createDateCell(45629, 'd-m'), '3-12'],
   ])('reads the ring cell %j as %s', async (cell, expected) => {

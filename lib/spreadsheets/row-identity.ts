@@ -39,7 +39,7 @@ function parseRingCell(
   if (dialect === 'pedigeon' && cell.number === undefined)
     return { ring: cell.text.toUpperCase(), year: statedYear };
   if (isConvertedRing(cell)) return undefined;
-  const { ring, sex } = parseRing(cell.text.toUpperCase());
+  const { ring, sex } = parseRing(cell);
   const split = splitYearSuffix(ring, currentYear);
   const isSuffixPartOfRing = statedYear !== undefined && split.year !== statedYear;
   return isSuffixPartOfRing ? { ring, year: statedYear, sex } : { ...split, sex };
@@ -60,11 +60,11 @@ function findHatchYear(cell: Cell, currentYear: number): number | undefined {
   return text ? parseYear({ text }, currentYear) : undefined;
 }
 
-function inferYear(row: DataRow, ring: string, currentYear: number): number | undefined {
-  const ringYear = findYearInRing(ring, currentYear);
+/** Checks `ringYear` against the hatch year. Without it, the hatch year or the section's year applies. */
+function resolveYear(row: DataRow, ringYear: number | undefined, currentYear: number): number | undefined {
   const hatchYear = findHatchYear(getCell(row, 'hatchDate'), currentYear);
   // A chick of late December wears next year's ring. A larger gap means that one of the two is wrong.
-  if (ringYear && hatchYear && Math.abs(ringYear - hatchYear) > 1) {
+  if (row.dialect !== 'pedigeon' && ringYear && hatchYear && Math.abs(ringYear - hatchYear) > 1) {
     row.report('yearsDisagree', { year: ringYear, hatchYear });
   }
   return ringYear ?? hatchYear ?? row.defaults.year;
@@ -85,7 +85,7 @@ export function parseIdentity(
   const ringNumber = [...getRingPrefixes(row), parsed.ring].join(' ');
   if (ringNumber.length > MAX_RING) return row.report('ringTooLong', { limit: MAX_RING });
 
-  const ringYear = parsed.year ?? inferYear(row, ringNumber, currentYear);
+  const ringYear = resolveYear(row, parsed.year ?? findYearInRing(ringNumber, currentYear), currentYear);
   if (yearCell.text && !statedYear) {
     if (!ringYear) return row.report('invalidYear', { value: yearCell.text });
     row.report('replacedYear', { value: yearCell.text, year: ringYear });

@@ -16,7 +16,7 @@ export interface Defaults {
 const YEAR = /\b(19|20)\d\d\b/;
 /** `Bestand 2024` is absent on purpose: a flock list holds birds of many years. */
 const YEAR_LABEL =
-  /^(jahrgang|jg|jahr|zuchtjahr|nachzucht|jungtiere|year|ringyear|bred|young|youngbirds|youngsters)?$/;
+  /^(jahrgang|jg|jahr|zucht|zuchtjahr|saison|nachzucht|jungtiere|jungtauben|year|season|ringyear|bred|young|youngbirds|youngsters)?$/;
 
 /** Reads `Jahrgang 2023`, `Täubinnen`, `Lahore` or `Verkauft`. Returns `undefined` for other text. */
 export function parseDefaults(text: string): Defaults | undefined {

@@ -11,6 +11,8 @@ describe('headings', () => {
     ['ring_number', 'ring'],
     ['Ring/Jahr', 'ring'],
     ['Jg.', 'year'],
+    ['Season', 'year'],
+    ['Verkauft an', 'departure'],
     ['1,0/0,1', 'sex'],
     ['Geschlecht (m/w)', 'sex'],
     ['geschluepft am', 'hatchDate'],
@@ -80,6 +82,20 @@ describe('columns', () => {
       { sex: 'cock', notes: '' },
       { sex: 'hen', notes: '' },
     ]);
+  });
+
+  test.each([
+    ['Täuber and Täubin', ['Ring;Jahr;Täuber;Täubin']],
+    ['1,0 and 0,1 below Eltern', ['Ring;Jahr;Eltern;', ';;1,0;0,1']],
+  ])('rings under %s are the parents, which is reported', async (_, header) => {
+    const { birds, problems } = await planFile([...header, 'C 1;2024;A 1 (2020);B 1 (2021)']);
+    expect(birds[0]).toMatchObject({ father: 'A 1', mother: 'B 1' });
+    expect(problems).toContain(`${header.length} assumedParentColumn`);
+  });
+
+  test('a Variety column that holds breeds is the breed', async () => {
+    const { birds } = await planFile(['Ring;Year;Variety;Colour', 'A 1;2024;Lahore;black']);
+    expect(birds).toMatchObject([{ breed: 'Lahore', colour: 'Schwarz' }]);
   });
 
   test('a repeated heading is reported', async () => {
@@ -188,12 +204,15 @@ describe('sheets', () => {
     expect(problems).toEqual(['1 sheetNameDefaults']);
   });
 
-  test('a sheet of show results is not selected', async () => {
-    const results = [
-      ['Ring', 'Jahr', 'Punkte'],
-      ['A 1', 2025, 96],
+  test.each([
+    ['Punkte', 96],
+    ['Impfung', 'PMV'],
+  ])('a sheet of events with the column %s is not selected', async (heading, value) => {
+    const events = [
+      ['Ring', 'Jahr', heading],
+      ['A 1', 2025, value],
     ];
-    const { birds } = await planFile(createXlsx({ Schauen: results, Bestand: birdList }));
+    const { birds } = await planFile(createXlsx({ Events: events, Bestand: birdList }));
     expect(birds).toMatchObject([{ ringYear: 2024 }]);
   });
 

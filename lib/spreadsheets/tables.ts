@@ -21,7 +21,7 @@ export const NO_HEADER = -1;
 const BIRD_FIELDS: readonly Field[] = ['year', 'sex', 'hatchDate', 'breed', 'colour', 'father', 'mother'];
 /** Headings of show results and treatments, which list a ring once for each event. */
 const EVENT_KEYWORD =
-  /^(show|schau|ausstellung|grade|bewertung|points|punkte|product|mittel|praeparat|medikament|impfstoff|dose|dosis|dosierung)$/;
+  /^(show|schau|ausstellung|grade|bewertung|points|punkte|product|mittel|praeparat|medikament|impfstoff|impfung|vaccine|vaccination|treatment|behandlung|dose|dosis|dosierung)$/;
 
 export function createTable(sheet: Sheet, headerIndex: number): Table {
   const headings = getHeadings(sheet.rows, headerIndex);

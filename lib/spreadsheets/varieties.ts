@@ -26,7 +26,7 @@ function indexVarieties(varieties: readonly Variety[], toKey: (name: string) => 
 }
 
 /** Finds a variety by its name in either language, ignoring case, accents and separators. */
-export function createVarietyFinder(loft: Loft, type: VarietyType): (name: string) => Variety | undefined {
+function createVarietyFinder(loft: Loft, type: VarietyType): (name: string) => Variety | undefined {
   const varieties = varietiesOf(loft, type);
   const findExact = indexVarieties(varieties, (name) => name);
   const findByKey = indexVarieties(varieties, toNameKey);

@@ -154,6 +154,7 @@ export const spreadsheets: typeof en.spreadsheets = {
     assumedAncestorYear:
       'Das Elterntier {{ring}} hat weder Zeile noch Jahrgang. Es wird ein Ahne von {{year}}.',
     assumedRingColumn: 'Die Spalte „{{heading}}“ wird als Ringnummer gelesen.',
+    assumedParentColumn: 'Die Spalte „{{heading}}“ wird als Ring eines Elterntiers gelesen.',
     lostSexSymbols:
       'In der Spalte „{{heading}}“ stehen nur Fragezeichen. Waren es Geschlechtszeichen, importieren Sie die Excel-Datei selbst.',
     repeatedColumn: 'Die Spalte „{{heading}}“ wiederholt eine frühere und kommt deshalb in die Notizen.',

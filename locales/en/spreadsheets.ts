@@ -141,6 +141,7 @@ export const spreadsheets = {
     assumedParent: 'The parent “{{value}}” is taken to be {{ring}}.',
     assumedAncestorYear: 'The parent {{ring}} has no row and no year. It becomes an ancestor of {{year}}.',
     assumedRingColumn: 'The column “{{heading}}” is taken as the ring number.',
+    assumedParentColumn: 'The column “{{heading}}” is taken as the ring of a parent.',
     lostSexSymbols:
       'The column “{{heading}}” holds only question marks. If it had sex symbols, import the Excel file itself.',
     repeatedColumn: 'The column “{{heading}}” repeats an earlier one, so it goes into the notes.',

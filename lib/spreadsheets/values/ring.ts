@@ -8,6 +8,8 @@ const MONTH = '(Jan|Feb|Mar|Mär|Mrz|Apr|May|Mai|Jun|Jul|Aug|Sep|Oct|Okt|Nov|Dec
 const SHORT_DATE = new RegExp(`^(\\d{1,2}(-|\\. ?)${MONTH}|${MONTH}[- ]\\d\\d)$`);
 /** A date format such as `d-m` still displays what the user typed. */
 const TWO_NUMBERS = /^\d+[-/]\d+$/;
+/** A number format displays 1234 as `1,234` or `1234.00`. */
+const FORMATTED_INTEGER = /^[1-9][\d,]*(\.0+)?$/;
 const NO_RING = /^(ohne( ring)?|kein ring|unberingt|no (ring|band)|unringed|unbanded|unrung)$/i;
 const SEX_AFFIX = /^(1[,.]0|0[,.]1) +|^([♂♀]) *| *([♂♀])$/;
 
@@ -17,9 +19,11 @@ export function isConvertedRing({ text, day }: Cell): boolean {
 }
 
 /** Removes what users and programs add to a ring: `="0047"`, `'0047`, `47.0` and `1,0 AB 123`. */
-export function parseRing(text: string): { ring: string; sex?: Sex } {
+export function parseRing({ text, number }: Cell): { ring: string; sex?: Sex } {
   if (NO_RING.test(text)) return { ring: '' };
+  if (Number.isInteger(number) && FORMATTED_INTEGER.test(text)) return { ring: String(number) };
   const unwrapped = text
+    .toUpperCase()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=\d+$)/, '')
     .replace(/^(\d+)\.0$/, '$1')

@@ -63,8 +63,9 @@ export function analyzeSexColumn(cells: readonly Cell[], coding?: SexCoding): Se
     cells.filter((cell) => getCode(getSexText(cell))).length >= cells.filter(hasText).length / 2;
   const usesCodes =
     !usesCounts && hasMostlyCodes && texts.some((text) => getCode(text) && !parseSexText(text));
-  // Beside W for Weibchen, H would be Hahn and not hen.
-  const isLetterHAmbiguous = texts.some((text) => /^[wf]\.?$/i.test(text));
+  // Beside W for Weibchen or T for Täubin, H may be Hahn. Beside C for cock, it is hen.
+  const keywords = texts.map(toKeyword);
+  const isLetterHAmbiguous = !keywords.includes('c') && keywords.some((keyword) => /^[wft]$/.test(keyword));
 
   function parseText(text: string): Sex | undefined {
     const code = getCode(text);

@@ -11,7 +11,7 @@ const STATUSES_BY_KEYWORD = indexKeywords<Status>({
   ancestorOnly: 'ancestor only, ancestor, ancestors, nur Ahne, Ahne, Ahnen',
   sold: 'sold, verkauft, verk',
   givenAway: 'given away, gifted, abgegeben, verschenkt',
-  died: 'died, dead, deceased, culled, date deceased, date of death, verendet, tot, gestorben, verstorben, eingegangen, geschlachtet, Todesdatum',
+  died: 'died, dead, deceased, culled, date deceased, date of death, verendet, tot, gestorben, verstorben, eingegangen, geschlachtet, ausgemerzt, Todesdatum',
   lost: 'lost, missing, entflogen, verflogen, verloren, vermisst',
 });
 
