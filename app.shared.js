@@ -15,7 +15,8 @@ module.exports = (root) => ({
     bundleIdentifier: 'app.pedigeon',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    // By default AsyncStorage excludes the records from the device backup.
+    infoPlist: { CFBundleAllowMixedLocalizations: true, RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: 'app.pedigeon',
@@ -25,11 +26,13 @@ module.exports = (root) => ({
       backgroundColor: GREEN,
     },
     predictiveBackGestureEnabled: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: require('./plugins/blocked-permissions'),
   },
   web: { favicon: `${root}/assets/icon.png` },
   plugins: [
     [`${root}/plugins/with-storage-size.js`, { megabytes: 1024 }],
+    `${root}/plugins/with-android-backup.js`,
+    `${root}/plugins/without-push-entitlement.js`,
     ['expo-splash-screen', { image: `${root}/assets/emblem.png`, imageWidth: 240, backgroundColor: GREEN }],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     ['expo-calendar', { calendarPermission: texts.NSCalendarsUsageDescription, remindersPermission: false }],
@@ -41,7 +44,7 @@ module.exports = (root) => ({
         microphonePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: `${root}/assets/emblem.png`, color: GREEN }],
     '@react-native-community/datetimepicker',
   ],

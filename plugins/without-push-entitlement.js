@@ -1,0 +1,11 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * expo-notifications adds the push entitlement, which local reminders do not need.
+ * List this plugin before it, because mods run in reverse order.
+ */
+module.exports = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
