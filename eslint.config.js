@@ -11,6 +11,26 @@ const frameworks = {
   regex: '^(react|expo|@expo|@react|firebase|nativewind|zustand$)',
   message: 'lib is plain TypeScript: declare an interface, and let an entry hand it in.',
 };
+// These pass the compiler, Jest and Chromium, but React Native does not guarantee them.
+const UNSUPPORTED_BUILT_INS = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'throwIfAborted'].map((property) => ({ property })),
+  ...['difference', 'symmetricDifference', 'isSubsetOf', 'isSupersetOf'].map((property) => ({ property })),
+  ...['union', 'intersection', 'isDisjointFrom'].map((property) => ({ property, allowObjects: ['z'] })),
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try', 'withResolvers'],
+    RegExp: ['escape'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((builtIn) => ({ ...builtIn, message: 'Hermes may lack this built-in.' }));
+const UNSUPPORTED_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'MessageChannel'].map(
+  (name) => ({
+    name,
+    message: 'React Native does not define this global.',
+  }),
+);
 const layer = (files, folders, ...more) => ({
   files,
   ignores: tests,
@@ -19,7 +39,20 @@ const layer = (files, folders, ...more) => ({
       'error',
       { patterns: [...['dev', 'test', ...folders].map(folder), allIcons, ...more] },
     ],
-    'no-restricted-globals': ['error', { name: '__DEV__', message: 'The dev entry hands stand-ins in.' }],
+    'no-restricted-globals': [
+      'error',
+      { name: '__DEV__', message: 'The dev entry hands stand-ins in.' },
+      ...UNSUPPORTED_GLOBALS,
+    ],
+    'no-restricted-properties': ['error', ...UNSUPPORTED_BUILT_INS],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+        message: 'Hermes may lack iterator helpers: spread the iterator into an array.',
+      },
+    ],
   },
 });
 

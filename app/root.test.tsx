@@ -1,16 +1,27 @@
+import { execSync } from 'node:child_process';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { GoneScreen } from '@/components/ui/gone-screen';
+import { Screen } from '@/components/ui/screen';
 import { dismissAllSheets } from '@/components/ui/sheet-stack';
+import { Busy } from '@/components/ui/states';
+import { demoLoft } from '@/dev/demo';
 import { replaceLoft } from '@/dev/demo/replace-loft';
+import { searchGuide } from '@/lib/guide/search';
+import { dayOf } from '@/lib/time/day';
 import { phoneServices } from '@/services/phone';
 import { makeBird } from '@/test/support/test-loft';
+import { palettes } from '@/theme/palette';
 
 import { createApp } from './root';
+import { SCREENS } from './screens';
 
 const YOUNGSTER = makeBird('Y 1', { youngOverride: true });
 const LEGACY_BILLING = { getEntitlement: async () => ({ status: 'legacy' }) };
@@ -19,12 +30,18 @@ configure({ asyncUtilTimeout: 30_000 });
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-async function renderApp(services = { billing: LEGACY_BILLING }) {
+/** A string outside Text is harmless in a browser and an error on a phone. */
+const listStringsOutsideText = () =>
+  screen.root
+    .findAll(({ type }) => typeof type === 'string' && type !== 'Text')
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+
+async function renderApp({ services = { billing: LEGACY_BILLING }, records = [YOUNGSTER] } = {}) {
   await AsyncStorage.clear();
-  await replaceLoft(AsyncStorage, [YOUNGSTER]);
+  await replaceLoft(AsyncStorage, records);
   const Root = createApp({ ...phoneServices, ...services });
   render(<Root />);
-  await findButton(/^Y 1/);
+  await screen.findAllByTestId('bird-row');
 }
 
 afterEach(async () => {
@@ -58,7 +75,7 @@ test('a screen-reader action marks a bird', async () => {
 });
 
 test('without billing, the paywall says that it is not available in this build', async () => {
-  await renderApp({});
+  await renderApp({ services: {} });
   fireEvent.press(await findButton('Add bird'));
   expect(await screen.findByText('This feature is not available in this build.')).toBeOnTheScreen();
 });
@@ -85,4 +102,57 @@ test('the system date picker sets a calendar day', async () => {
     fireEvent.press(await findButton('Done'));
   }
   expect(await findButton('Hatch date: 1 May 2026')).toBeOnTheScreen();
+});
+
+describe('with the styles that NativeWind compiles for the phone', () => {
+  const css = execSync('npx tailwindcss --input global.css', {
+    env: { ...process.env, NATIVEWIND_OS: Platform.OS },
+    stdio: 'pipe',
+  }).toString();
+
+  beforeEach(() => {
+    setupAllComponents();
+    registerCSS(css, { inlineRem: 16 });
+  });
+
+  test('theme variables resolve to colours', async () => {
+    await renderApp();
+    expect(screen.getByText('Y 1')).toHaveStyle({ color: palettes.light.foreground });
+  });
+
+  test('every screen and each of its tabs renders a demo loft without an error', async () => {
+    const logError = jest.spyOn(console, 'error');
+    const records = demoLoft({ birds: 30, seed: 1, today: dayOf(new Date()) });
+    const getLastId = (type) => records.findLast(({ recordType }) => recordType === type).id;
+    const paramsByScreen = {
+      Bird: { id: getLastId('bird') },
+      Pair: { id: getLastId('pair') },
+      Brood: { id: getLastId('brood') },
+      Show: { id: getLastId('show') },
+      FindMate: { birdId: records.find(({ sex, greyed }) => sex === 'cock' && !greyed).id },
+      GuidePage: { id: searchGuide('en', '')[0].pages[0].id },
+    };
+    await renderApp({ records });
+    const { Birds, Extra, ...otherScreens } = SCREENS;
+    const { navigation } = screen.UNSAFE_getByType(Birds).props;
+
+    for (const [name, component] of Object.entries(otherScreens)) {
+      const getScreen = () => screen.UNSAFE_getByType(component);
+      const countElements = (...types) => getScreen().findAll(({ type }) => types.includes(type)).length;
+      async function expectContent() {
+        await waitFor(() => expect(countElements(Busy)).toBe(0), { interval: 10 });
+        expect([name, countElements(Screen), countElements(GoneScreen)]).toEqual([name, 1, 0]);
+        expect(listStringsOutsideText()).toEqual([]);
+      }
+
+      await act(async () => navigation.reset({ routes: [{ name, params: paramsByScreen[name] ?? {} }] }));
+      await expectContent();
+      for (const tab of within(getScreen()).queryAllByRole('tab')) {
+        fireEvent.press(tab);
+        await expectContent();
+      }
+    }
+    // Timers of the navigator and of background work can fire between two act scopes.
+    expect(logError.mock.calls.filter(([message]) => !/not wrapped in act/.test(message))).toEqual([]);
+  });
 });

@@ -22,6 +22,8 @@ for (const platform of PLATFORMS) {
     sources.filter((path) => /^\/(dev|test|bench)\//.test(path)),
     [],
   );
-  assert.ok(!readOutputFile(bundle).includes(DEV_MARKER), `${platform}: the bundle contains ${DEV_MARKER}`);
+  const code = readOutputFile(bundle);
+  assert.ok(/injectData\)\(\{"\$compiled"/.test(code), `${platform}: the bundle has no NativeWind styles`);
+  assert.ok(!code.includes(DEV_MARKER), `${platform}: the bundle contains ${DEV_MARKER}`);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
