@@ -22,8 +22,13 @@ async function main() {
   const expo = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', __dirname, '--go', ...process.argv.slice(2)],
-    // Offline mode needs neither a network nor an Expo account.
-    { stdio: 'inherit', env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env } },
+    {
+      // NativeWind drops the phone styles unless the working directory is the project root.
+      cwd: __dirname,
+      stdio: 'inherit',
+      // Offline mode needs neither a network nor an Expo account.
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+    },
   );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 

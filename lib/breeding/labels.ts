@@ -22,13 +22,13 @@ export const pairName = (loft: Loft, pair: Pair | undefined, wording: Wording): 
   dotted(boxName(loft.get('nestBox', pair?.nestBoxId), wording), matesOf(loft, pair, wording));
 
 /** Which of its pair's broods in that season it is, from 1. */
-export const roundOf = (loft: Loft, { pairId, season, layDate }: Brood): number =>
+const getRoundNumber = (loft: Loft, { pairId, season, layDate }: Brood): number =>
   broodsOfPair(loft, pairId).filter((other) => other.season === season && other.layDate < layDate).length + 1;
 
 export const broodName = (loft: Loft, brood: Brood, wording: Wording): string =>
   dotted(
     boxName(boxOfBrood(loft, brood), wording),
-    wording.t('broods.round', { round: roundOf(loft, brood) }),
+    wording.t('broods.round', { round: getRoundNumber(loft, brood) }),
   );
 
 /** Where to look for a brood: its box, or else the pair that sits on it. */

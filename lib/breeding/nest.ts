@@ -5,7 +5,7 @@ import type { Brood, NestBox } from '@/lib/records';
 import { plusDays, type Day } from '@/lib/time/day';
 
 export const DAYS_TO_CANDLE = 7;
-export const DAYS_TO_HATCH = 18;
+const DAYS_TO_HATCH = 18;
 export const DAYS_TO_WEAN = 25;
 /** Work that is overdue by more than this was done unrecorded, or no longer can be. */
 export const DAYS_OVERDUE = 14;

@@ -6,7 +6,7 @@ import { broodsOfPair, broodsOfSeason, childrenOf, pairsOfSeason, youngOfBrood }
 import type { Bird, Brood, Pair } from '@/lib/records';
 import { yearOf } from '@/lib/time/day';
 
-export const seasonOfBird = (bird: Bird): number => (bird.hatchDate ? yearOf(bird.hatchDate) : bird.ringYear);
+const getBirdSeason = (bird: Bird): number => (bird.hatchDate ? yearOf(bird.hatchDate) : bird.ringYear);
 
 const youngOf = (loft: Loft, broods: readonly Brood[]) => broods.flatMap(({ id }) => youngOfBrood(loft, id));
 
@@ -16,7 +16,7 @@ const youngWithoutBrood = (loft: Loft, pair: Pair) =>
       bird.motherId === pair.henId &&
       !bird.ancestorOnly &&
       !loft.get('brood', bird.broodId) &&
-      seasonOfBird(bird) === pair.season,
+      getBirdSeason(bird) === pair.season,
   );
 
 export const broodsOfPairIn = (loft: Loft, pair: Pair, season?: number): Brood[] =>
@@ -30,7 +30,7 @@ export const offspringOfPair = (loft: Loft, pair: Pair, season?: number): Bird[]
 
 const findBirdsWithParents = lookup('bird', (bird) => {
   const isHomeBred = !bird.ancestorOnly && !bird.arrivedOn && !bird.sellerId;
-  return isHomeBred && (bird.fatherId || bird.motherId) ? [seasonOfBird(bird)] : [];
+  return isHomeBred && (bird.fatherId || bird.motherId) ? [getBirdSeason(bird)] : [];
 });
 
 const hasOwnParent = (loft: Loft, { fatherId, motherId }: Bird) =>

@@ -28,10 +28,10 @@ export interface Task {
   until: Day;
 }
 
-export const broodsHatchingIn = lookup('brood', (brood) => [monthOf(hatchDayOf(brood))]);
+const findBroodsByHatchMonth = lookup('brood', (brood) => [monthOf(hatchDayOf(brood))]);
 
 /** All that is still to be done for a brood, now or later. */
-export function tasksOf(loft: Loft, brood: Brood): Task[] {
+function listBroodTasks(loft: Loft, brood: Brood): Task[] {
   const task = (kind: Task['kind'], count: number, dueDay: () => Day, until?: Day) => {
     if (count <= 0) return undefined;
     const due = dueDay();
@@ -54,8 +54,8 @@ export function tasksOf(loft: Loft, brood: Brood): Task[] {
 /** The tasks that have not lapsed by today, in nest-box order. */
 export function openTasks(loft: Loft, today: Day): Task[] {
   const tasks = [-2, -1, 0, 1]
-    .flatMap((months) => broodsHatchingIn(loft, monthOf(plusMonths(today, months))))
-    .flatMap((brood) => tasksOf(loft, brood))
+    .flatMap((months) => findBroodsByHatchMonth(loft, monthOf(plusMonths(today, months))))
+    .flatMap((brood) => listBroodTasks(loft, brood))
     .filter(({ until }) => until >= today);
   return inBoxOrder(tasks, ({ brood }) => boxOfBrood(loft, brood));
 }

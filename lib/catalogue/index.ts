@@ -1,6 +1,5 @@
 import type { Loft } from '@/lib/loft/loft';
 import type { ColourVariety } from '@/lib/records';
-import { searchKey } from '@/lib/text/compare';
 import type { Language } from '@/locales';
 
 import BUILT_IN_BREEDS from './built-in-breeds.json';
@@ -44,9 +43,3 @@ export const breedName = (loft: Loft, id: string | undefined, language: Language
 
 export const colourName = (loft: Loft, id: string | undefined, language: Language): string | undefined =>
   varietyOf(loft, 'colourVariety', id)?.[language];
-
-/** By its name in either language, whatever the case and the separators. */
-export function varietyNamed(loft: Loft, type: VarietyType, name: string): Variety | undefined {
-  const wanted = searchKey(name);
-  return varietiesOf(loft, type).find(({ de, en }) => searchKey(de) === wanted || searchKey(en) === wanted);
-}
