@@ -36,7 +36,7 @@ function speak(chosen: Language | undefined) {
 function CannotOpen({ failure }: { failure: Message }) {
   const { t, say } = useWording();
   return (
-    <View className="flex-1 justify-center">
+    <View className="flex-1 justify-center px-4">
       <EmptyState icon={TriangleAlert} title="Pedigeon" text={say(failure)}>
         <Button label={t('common.retry')} onPress={() => reloadAppAsync()} />
       </EmptyState>

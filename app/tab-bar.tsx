@@ -25,7 +25,10 @@ export const TAB_BAR_HEIGHT = 60;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWording();
   return (
-    <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
+    <View
+      className="border-t border-border bg-background"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       <View
         role="tablist"
         className="w-full max-w-page flex-row self-center"

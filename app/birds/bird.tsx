@@ -60,10 +60,10 @@ function BirdDetails({ bird }: { bird: Bird }) {
 const PANELS = {
   pedigree: PedigreeTree,
   details: BirdDetails,
-  photos: BirdPhotos,
+  offspring: NoOffspring,
   health: BirdHealth,
   shows: BirdResults,
-  offspring: NoOffspring,
+  photos: BirdPhotos,
   genes: BirdGenes,
 };
 const TABS = Object.keys(PANELS) as (keyof typeof PANELS)[];
@@ -102,6 +102,7 @@ export function BirdScreen({ route }: ScreenProps<'Bird'>) {
               />
             )}
             <ChipTabs
+              wrap
               options={TABS.map((value) => ({ value, label: t(`birds.tabs.${value}`) }))}
               value={tab}
               onChange={setTab}

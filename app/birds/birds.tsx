@@ -9,7 +9,7 @@ import { useBirdCommands } from '@/components/birds/use-bird-commands';
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
 import { useEdit } from '@/components/editing/use-edit';
 import { GestureTutorial } from '@/components/guide/gesture-tutorial';
-import { DamageBanner } from '@/components/transfer/damage-banner';
+import { DamageBanner, useIsDamaged } from '@/components/transfer/damage-banner';
 import { RestoreBackupButton } from '@/components/transfer/restore-backup-button';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -32,18 +32,20 @@ function FlockCount() {
   const { t } = useWording();
   const today = useToday();
   const { total, adults, young } = useLoftValue((loft) => flockCount(loft, today));
-  return dotted(
+  const text = dotted(
     t('birds.count.flock', { count: total }),
     total > 0 && t('birds.count.adults', { count: adults }),
     total > 0 && t('birds.count.young', { count: young }),
   );
+  // Keeps the last count on one line with its noun.
+  return text.replace(/ (?=\S+$)/, '\u00a0');
 }
 
-function NoRows({ onShowAll }: { onShowAll(): void }) {
+function NoRows({ hasBirds, onShowAll }: { hasBirds: boolean; onShowAll(): void }) {
   const { t } = useWording();
   const { gated } = useEdit();
   const go = useGo();
-  const hasBirds = useLoftValue((loft) => loft.all('bird').some((bird) => !bird.ancestorOnly));
+
   return hasBirds ? (
     <EmptyState icon={SearchX} title={t('birds.noMatch.title')} text={t('birds.noMatch.text')}>
       <Button variant="secondary" label={t('birds.noMatch.showAll')} onPress={onShowAll} />
@@ -70,6 +72,11 @@ export function BirdsScreen() {
   const [narrowing, setNarrowing] = useState(NO_FILTER);
   const filter = useMemo(() => ({ ...narrowing, showGreyed }), [narrowing, showGreyed]);
   const ids = useBirdList(filter);
+  const hasBirds = useLoftValue(
+    (loft) => ids.length > 0 || loft.all('bird').some((bird) => !bird.ancestorOnly),
+  );
+  const isDamaged = useIsDamaged();
+  const tutorial = ids.length > 0 && !isTutorialDone ? <GestureTutorial /> : undefined;
 
   function showAll() {
     setNarrowing(NO_FILTER);
@@ -81,23 +88,26 @@ export function BirdsScreen() {
       title={t('tabs.birds')}
       subtitle={<FlockCount />}
       actions={<HeaderAdd label={t('birds.add')} form={<BirdForm />} />}
+      toolbar={
+        hasBirds && (
+          <BirdFilters filter={narrowing} onChange={setNarrowing}>
+            <Chip
+              role="checkbox"
+              label={t('birds.showGreyed')}
+              on={showGreyed}
+              onPress={() => setSetting(showGreyedSetting, !showGreyed)}
+            />
+          </BirdFilters>
+        )
+      }
     >
-      <DamageBanner />
-      <BirdFilters filter={narrowing} onChange={setNarrowing}>
-        <Chip
-          role="checkbox"
-          label={t('birds.showGreyed')}
-          on={showGreyed}
-          onPress={() => setSetting(showGreyedSetting, !showGreyed)}
-        />
-      </BirdFilters>
       <List
-        header={ids.length > 0 && !isTutorialDone ? <GestureTutorial /> : undefined}
+        header={isDamaged ? <DamageBanner /> : tutorial}
         items={ids}
         restartOn={filter}
         keyOf={(id) => id}
         renderItem={(id) => <BirdRow id={id} run={run} />}
-        empty={<NoRows onShowAll={showAll} />}
+        empty={isDamaged && !hasBirds ? undefined : <NoRows hasBirds={hasBirds} onShowAll={showAll} />}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { BroodCard } from '@/components/broods/brood-card';
 import { BroodForm } from '@/components/broods/brood-form';
 import { TodayCard } from '@/components/broods/today-card';
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
-import { IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { ChipTabs, yearOptions } from '@/components/ui/chip';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -30,21 +30,22 @@ export function BroodsScreen() {
     <Screen
       title={t('tabs.broods')}
       subtitle={dotted(
-        t('pairs.inSeason', { season }),
+        String(season),
         t('broods.count', { count: broods.length }),
         t('birds.count.young', { count: offspringOfSeason(loft, season).length }),
       )}
-      actions={
-        <>
-          <IconButton icon={CircleDot} label={t('rings.title')} onPress={() => go('RingStock')} />
-          <HeaderAdd label={t('broods.add')} form={<BroodForm />} />
-        </>
-      }
+      actions={<HeaderAdd label={t('broods.add')} form={<BroodForm />} />}
     >
       <List
         header={
           <>
             <TodayCard />
+            <Button
+              variant="secondary"
+              icon={CircleDot}
+              label={t('rings.title')}
+              onPress={() => go('RingStock')}
+            />
             {seasons.length > 0 && (
               <ChipTabs options={yearOptions(seasons)} value={season} onChange={setSeason} />
             )}

@@ -48,7 +48,7 @@ export function CalendarScreen() {
     <Screen
       title={t('calendar.title')}
       subtitle={t('calendar.entryCount', {
-        month: day(getFirstDay(month), 'month'),
+        month: day(getFirstDay(month), 'monthYear'),
         count: sumBy(days, ({ entryCount }) => entryCount),
       })}
       actions={

@@ -1,6 +1,5 @@
 import Network from 'lucide-react-native/icons/network';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { BirdLink } from '@/components/birds/bird-card';
 import { AncestorForm } from '@/components/birds/bird-form';
@@ -21,10 +20,8 @@ export function AncestorsScreen() {
     <Screen
       title={t('ancestors.title')}
       actions={<HeaderAdd label={t('ancestors.add')} form={<AncestorForm />} />}
+      toolbar={<SearchInput label={t('birds.fields.ringNumber')} value={search} onChange={setSearch} />}
     >
-      <View className="px-4 pb-1 pt-3">
-        <SearchInput label={t('birds.fields.ringNumber')} value={search} onChange={setSearch} />
-      </View>
       <List
         items={ancestors}
         restartOn={search}

@@ -1,6 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
 import { ContactForm } from '@/components/movements/contact-form';
@@ -47,12 +46,8 @@ export function ContactsScreen() {
           <HeaderAdd {...addProps} />
         </>
       }
+      toolbar={count > 0 && <SearchInput label={t('common.search')} value={search} onChange={setSearch} />}
     >
-      {count > 0 && (
-        <View className="px-4 pb-1 pt-3">
-          <SearchInput label={t('common.search')} value={search} onChange={setSearch} />
-        </View>
-      )}
       <List
         items={listContacts(loft, search)}
         restartOn={search}
@@ -60,7 +55,7 @@ export function ContactsScreen() {
         renderItem={(contact) => <ContactCard contact={contact} />}
         empty={
           count > 0 ? (
-            <NoMatches resetLabel={t('common.clearSearch')} onReset={() => setSearch('')} />
+            <NoMatches resetButton={{ label: t('common.clearSearch'), onPress: () => setSearch('') }} />
           ) : (
             <EmptyState icon={Users} title={t('contacts.empty.title')} text={t('contacts.empty.text')}>
               <AddButton {...addProps} />

@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { AddButton } from '@/components/editing/add-buttons';
 import { RankingList } from '@/components/figures/ranking-list';
@@ -11,8 +11,7 @@ import { PairForm } from '@/components/pairs/pair-form';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Segmented } from '@/components/ui/segmented';
-import { EmptyState, ProgressBar } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
+import { EmptyState, ProgressState } from '@/components/ui/states';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 
@@ -26,7 +25,7 @@ function FiguresContent() {
 
   if (failure) {
     return (
-      <ScrollView>
+      <ScrollView contentContainerClassName="px-4 pt-2">
         <EmptyState icon={TriangleAlert} title={t('figures.failed')} text={say(failure)}>
           <Button label={t('common.retry')} onPress={retry} />
         </EmptyState>
@@ -34,16 +33,11 @@ function FiguresContent() {
     );
   }
   if (!pairSeasons) {
-    return (
-      <View className="gap-3 p-8">
-        <Text className="text-center text-muted-foreground">{t('figures.computing')}</Text>
-        <ProgressBar share={progress} label={t('figures.computing')} />
-      </View>
-    );
+    return <ProgressState share={progress} label={t('figures.computing')} />;
   }
   if (pairSeasons.length === 0) {
     return (
-      <ScrollView>
+      <ScrollView contentContainerClassName="px-4 pt-2">
         <EmptyState icon={ChartColumn} title={t('figures.empty.title')} text={t('figures.empty.text')}>
           <AddButton label={t('pairs.add')} form={<PairForm />} />
         </EmptyState>

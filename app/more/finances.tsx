@@ -81,8 +81,10 @@ export function FinancesScreen() {
         empty={
           summary ? (
             <NoMatches
-              resetLabel={t('finances.showAll')}
-              onReset={() => setFilter({ currency: summary.currency })}
+              resetButton={{
+                label: t('finances.showAll'),
+                onPress: () => setFilter({ currency: summary.currency }),
+              }}
             />
           ) : (
             <EmptyState icon={Wallet} title={t('finances.empty.title')} text={t('finances.empty.text')}>

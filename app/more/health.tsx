@@ -78,7 +78,9 @@ export function HealthScreen() {
         )}
         empty={
           hasEntries ? (
-            <NoMatches resetLabel={t('health.empty.showAll')} onReset={() => setKind(undefined)} />
+            <NoMatches
+              resetButton={{ label: t('health.empty.showAll'), onPress: () => setKind(undefined) }}
+            />
           ) : (
             <EmptyState icon={Syringe} title={t('health.empty.title')} text={t('health.empty.text')}>
               <AddButton {...addProps} />

@@ -1,6 +1,5 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
 import { HeaderPrint } from '@/components/reports/header-print';
@@ -34,17 +33,17 @@ export function ShowsScreen() {
           <HeaderAdd {...addProps} />
         </>
       }
-    >
-      {hasShows && (
-        <View className="px-4 pb-1 pt-3">
+      toolbar={
+        hasShows && (
           <Segmented
             label={t('shows.view')}
             options={VIEWS.map((value) => ({ value, label: t(`shows.${value}`) }))}
             value={view}
             onChange={setView}
           />
-        </View>
-      )}
+        )
+      }
+    >
       {hasShows && view === 'byBird' ? (
         <BirdRankingList />
       ) : (

@@ -8,7 +8,7 @@ import { IncrementalList } from '@/components/planning/incremental-list';
 import { MateCard } from '@/components/planning/mate-card';
 import { MateFilters } from '@/components/planning/mate-filters';
 import { useMateRanking } from '@/components/planning/use-mate-ranking';
-import { Banner } from '@/components/ui/banner';
+import { Banner, RetryBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { pickOption } from '@/components/ui/option-sheet';
 import { Screen } from '@/components/ui/screen';
@@ -61,11 +61,7 @@ export function FindMateScreen({ route }: ScreenProps<'FindMate'>) {
       );
     }
     if (failure) {
-      return (
-        <Banner tint="danger" text={say(failure)}>
-          <Button variant="secondary" label={t('common.retry')} onPress={retry} />
-        </Banner>
-      );
+      return <RetryBanner text={say(failure)} onRetry={retry} />;
     }
     if (!ranking) return <Busy />;
     const reason = bird ? 'noMate' : 'noPairing';

@@ -1,18 +1,14 @@
 import Heart from 'lucide-react-native/icons/heart';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Search from 'lucide-react-native/icons/search';
-import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState } from 'react';
 
 import { AddButton, HeaderAdd } from '@/components/editing/add-buttons';
 import { PairCard } from '@/components/pairs/pair-card';
 import { PairForm } from '@/components/pairs/pair-form';
-import { Button, ButtonRow } from '@/components/ui/button';
+import { PairTools } from '@/components/pairs/pair-tools';
 import { ChipTabs, yearOptions } from '@/components/ui/chip';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useGo } from '@/hooks/use-go';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { breedingSeasons, pairsBreedingIn } from '@/lib/breeding/offspring';
@@ -20,7 +16,6 @@ import { activePairs, sortPairs } from '@/lib/breeding/pairs';
 
 export function PairsScreen() {
   const { t } = useWording();
-  const go = useGo();
   const loft = useLoft();
   const [season, setSeason] = useState<number>();
   const seasons = breedingSeasons(loft);
@@ -34,26 +29,7 @@ export function PairsScreen() {
       <List
         header={
           <>
-            <ButtonRow>
-              <Button
-                variant="secondary"
-                icon={LayoutGrid}
-                label={t('boxes.title')}
-                onPress={() => go('NestBoxes')}
-              />
-              <Button
-                variant="secondary"
-                icon={Search}
-                label={t('birds.findMate')}
-                onPress={() => go('FindMate', {})}
-              />
-              <Button
-                variant="secondary"
-                icon={Shuffle}
-                label={t('pairs.plan')}
-                onPress={() => go('PlanSeason')}
-              />
-            </ButtonRow>
+            <PairTools />
             {seasons.length > 0 && (
               <ChipTabs
                 options={[{ value: undefined, label: t('pairs.active') }, ...yearOptions(seasons)]}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { View } from 'react-native';
 
 import { useEdit } from '@/components/editing/use-edit';
 import { IncrementalList } from '@/components/planning/incremental-list';
@@ -50,6 +49,16 @@ export function PlanSeasonScreen() {
           onPress={() => showSheet(<PlanSettings />)}
         />
       }
+      footer={
+        plan &&
+        plan.pairs.length > 0 && (
+          <Button
+            label={t('planning.create', { count: plan.pairs.length })}
+            disabled={pending}
+            onPress={() => savePlan(plan)}
+          />
+        )
+      }
     >
       <IncrementalList
         header={
@@ -64,15 +73,6 @@ export function PlanSeasonScreen() {
         renderItem={(item) => <PlanRow item={item} />}
         empty={renderEmptyState()}
       />
-      {plan && plan.pairs.length > 0 && (
-        <View className="border-t border-border px-4 py-2">
-          <Button
-            label={t('planning.create', { count: plan.pairs.length })}
-            disabled={pending}
-            onPress={() => savePlan(plan)}
-          />
-        </View>
-      )}
     </Screen>
   );
 }

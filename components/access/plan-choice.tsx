@@ -65,7 +65,9 @@ export function PlanChoice() {
   if (!plans || !chosen) {
     return (
       <Banner tint="danger" text={failure ? say(failure) : t('access.errors.plans')}>
-        {failure?.key !== 'common.notAvailable' && <Button label={t('common.retry')} onPress={retry} />}
+        {failure?.key !== 'common.notAvailable' && (
+          <Button variant="banner" label={t('common.retry')} onPress={retry} />
+        )}
       </Banner>
     );
   }

@@ -8,8 +8,8 @@ import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import type { BirdFilter } from '@/lib/birds/bird-list';
 import { birdsOfVariety } from '@/lib/birds/flock';
-import { breedName } from '@/lib/catalogue';
 
+import { BreedFilterChip } from './breed-filter-chip';
 import { sexOptions } from './sex-symbol';
 
 export type Narrowing = Omit<BirdFilter, 'showGreyed'>;
@@ -23,26 +23,20 @@ interface BirdFiltersProps {
 
 export function BirdFilters({ filter, onChange, children }: BirdFiltersProps) {
   const wording = useWording();
-  const { t, language } = wording;
+  const { t } = wording;
   const loft = useLoft();
-  const breeds = birdsOfVariety.breed
-    .keys(loft)
-    .map((value) => ({ value, label: breedName(loft, value, language) ?? '' }))
-    .filter(({ label }) => label)
-    .sort((a, b) => a.label.localeCompare(b.label, language));
   const ages = (['adult', 'young'] as const).map((value) => ({ value, label: t(`birds.groups.${value}`) }));
 
   return (
-    <View className="gap-2 px-4 pb-1 pt-3">
+    <View className="gap-2">
       <SearchInput
         label={t('birds.fields.ringNumber')}
         value={filter.search}
         onChange={(search) => onChange({ ...filter, search })}
       />
       <ChipRow>
-        <FilterChip
-          label={t('birds.fields.breed')}
-          options={breeds}
+        <BreedFilterChip
+          breedIds={birdsOfVariety.breed.keys(loft)}
           value={filter.breedId}
           onChange={(breedId) => onChange({ ...filter, breedId })}
         />

@@ -92,7 +92,7 @@ export function BirdForm({ bird = {}, title, save, following, onSaved, onDeleted
           label={t('birds.fields.ringNumber')}
           autoCapitalize="characters"
           autoCorrect={false}
-          className="shrink grow-[4] basis-scaled-168"
+          className="max-w-full grow-[4] basis-scaled-168"
         />
         <TextField
           control={control}

@@ -8,19 +8,20 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
+import { NoMatches } from '@/components/ui/no-matches';
 import { ChoiceRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { openSheet } from '@/components/ui/sheet-stack';
-import { Text } from '@/components/ui/text';
-import { useLoft, useLoftValue } from '@/hooks/use-loft';
+import { useIsLargeText } from '@/components/ui/use-large-text';
+import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { filterTest } from '@/lib/birds/bird-list';
-import { breedAndColour, dotted } from '@/lib/birds/labels';
 import { ringWithYear } from '@/lib/birds/ring';
 import { findBirds } from '@/lib/birds/roster';
 import type { Bird } from '@/lib/records';
 
+import { BirdVariety } from './bird-card';
 import { BirdFilters, type Narrowing } from './bird-filters';
 import { SexSymbol } from './sex-symbol';
 import { ColourSwatch } from './wing-swatch';
@@ -47,21 +48,20 @@ function setSelected(selection: Selection, birds: readonly Bird[], isSelected: b
 }
 
 function SelectableBird({ bird, selection }: { bird: Bird; selection: Selection }) {
-  const wording = useWording();
-  const { t } = wording;
+  const { t } = useWording();
+  const isLargeText = useIsLargeText();
   const isSelected = useStore(selection, ({ ids }) => ids.has(bird.id));
-  const variety = useLoftValue((loft) => breedAndColour(loft, bird, wording));
   return (
     <ChoiceRow
       multiple
       label={ringWithYear(bird)}
-      detail={dotted(bird.greyed && t('birds.left'), variety)}
-      leading={<ColourSwatch colourId={bird.colourId} size={30} />}
+
+      leading={!isLargeText && <ColourSwatch colourId={bird.colourId} size={30} />}
       trailing={
         <View className="items-center gap-1">
           <SexSymbol sex={bird.sex} />
           {bird.marked && (
-            <View role="img" aria-label={t('birds.marked')}>
+            <View accessible role="img" aria-label={t('birds.marked')}>
               <Icon icon={Star} tone="mark" size={16} filled />
             </View>
           )}
@@ -69,7 +69,9 @@ function SelectableBird({ bird, selection }: { bird: Bird; selection: Selection 
       }
       chosen={isSelected}
       onPress={() => setSelected(selection, [bird], !isSelected)}
-    />
+    >
+      <BirdVariety bird={bird} prefix={bird.greyed && t('birds.left')} />
+    </ChoiceRow>
   );
 }
 
@@ -116,7 +118,7 @@ function BirdMultiPicker(props: BirdMultiPickerOptions & Pick<ConfirmButtonProps
 
   const header = (
     <>
-      <View className="-mx-4 -mb-2 -mt-5">
+      <View className="-mb-1 -mt-2">
         <BirdFilters filter={filter} onChange={setFilter}>
           {initialShowGreyed !== undefined && (
             <Chip
@@ -145,11 +147,7 @@ function BirdMultiPicker(props: BirdMultiPickerOptions & Pick<ConfirmButtonProps
         items={birds}
         keyOf={({ id }) => id}
         renderItem={(bird) => <SelectableBird bird={bird} selection={selection} />}
-        empty={
-          <Text variant="muted" className="p-6 text-center">
-            {emptyText ?? t('common.nothingFound')}
-          </Text>
-        }
+        empty={<NoMatches text={emptyText} />}
       />
     </Sheet>
   );

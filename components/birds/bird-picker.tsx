@@ -7,10 +7,10 @@ import { useBound, type BoundProps } from '@/components/form/fields';
 import { Button } from '@/components/ui/button';
 import { Field, PickerButton } from '@/components/ui/field';
 import { List } from '@/components/ui/list';
+import { NoMatches } from '@/components/ui/no-matches';
 import { SearchInput } from '@/components/ui/search-input';
 import { Sheet } from '@/components/ui/sheet';
 import { openSheet } from '@/components/ui/sheet-stack';
-import { Text } from '@/components/ui/text';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
 import { linkedRing } from '@/lib/birds/labels';
@@ -21,7 +21,7 @@ import type { Bird } from '@/lib/records';
 import { BirdLink } from './bird-card';
 import { ColourSwatch } from './wing-swatch';
 
-export interface BirdChoice {
+interface BirdChoice {
   where(bird: Bird): boolean;
   /** Says which birds can be chosen, when none is found. */
   emptyText?: string;
@@ -54,11 +54,7 @@ function BirdPicker({
         restartOn={search}
         keyOf={({ id }) => id}
         renderItem={(bird) => <BirdLink bird={bird} onPress={() => onPick(bird.id)} />}
-        empty={
-          <Text variant="muted" className="p-6 text-center">
-            {emptyText ?? t('common.nothingFound')}
-          </Text>
-        }
+        empty={<NoMatches text={emptyText} />}
       />
     </Sheet>
   );

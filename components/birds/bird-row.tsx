@@ -18,6 +18,13 @@ import { SexSymbol } from './sex-symbol';
 import type { BirdCommand, RunBirdCommand } from './use-bird-commands';
 import { useRowGestures } from './use-row-gestures';
 
+// React Native implements `onClick` on a focusable view, but its bundled typings omit it.
+declare module 'react-native' {
+  interface ViewProps {
+    onClick?(event: { nativeEvent: { pointerType?: string } }): void;
+  }
+}
+
 const detecting = (gesture: GestureType) =>
   function wrap(area: ReactElement) {
     return (
@@ -70,7 +77,7 @@ export function BirdRow({ id, run }: { id: string; run: RunBirdCommand }) {
     bird.greyed && t('birds.leftTheFlock'),
   );
   const actions: { name: BirdCommand | 'activate'; label?: string }[] = [
-    { name: 'activate' },
+    { name: 'activate', label: t('common.open') },
     { name: 'mark', label: t(bird.marked ? 'birds.unmark' : 'birds.mark') },
     { name: 'grey', label: t(bird.greyed ? 'birds.backInFlock' : 'birds.leftTheFlock') },
     ...(isYoung ? sexSchema.options.map((sex) => ({ name: sex, label: t(`birds.setSex.${sex}`) })) : []),
@@ -85,6 +92,10 @@ export function BirdRow({ id, run }: { id: string; run: RunBirdCommand }) {
         accessible
         role="button"
         aria-label={spoken}
+        focusable
+        // A click without `pointerType` comes from a keyboard. Touches are handled by the gestures.
+        onClick={({ nativeEvent }) => !nativeEvent.pointerType && run(id, 'open')}
+        onAccessibilityTap={() => run(id, 'open')}
         accessibilityActions={actions}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
           run(id, actionName === 'activate' ? 'open' : (actionName as BirdCommand))

@@ -10,15 +10,14 @@ import { BestGradeTile } from '@/components/shows/best-grade-tile';
 import { Badge } from '@/components/ui/badge';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { DottedText } from '@/components/ui/dotted-text';
 import { Segmented } from '@/components/ui/segmented';
 import { StatTile, StatTiles } from '@/components/ui/stat-tile';
-import { Text } from '@/components/ui/text';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { ageOn, youngTest } from '@/lib/birds/age';
 import { offspringOf } from '@/lib/birds/flock';
-import { dotted } from '@/lib/birds/labels';
 import { colourName } from '@/lib/catalogue';
 import type { Bird } from '@/lib/records';
 
@@ -41,24 +40,30 @@ export function BirdSummary({ bird }: { bird: Bird }) {
 
   return (
     <Card className={greyed ? 'border-dashed border-input' : 'border-solid'}>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <ColourSwatch colourId={bird.colourId} size={60} />
-        <View className="flex-1 items-start gap-0.5">
-          <View className="max-w-full flex-row items-center gap-1.5">
-            <SexSymbol sex={sex} />
-            <Text variant="strong" className="shrink">
-              {dotted(
-                sex === 'unknown' ? ageClass : t(`sex.${sex}`),
-                colourName(loft, bird.colourId, language),
-              )}
-            </Text>
+        <View className="max-w-full grow basis-scaled-168 gap-0.5">
+          <View className="flex-row items-start gap-1">
+            <SexSymbol sex={sex} size={22} />
+            <View className="flex-1">
+              <DottedText
+                variant="strong"
+                parts={[
+                  sex === 'unknown' ? ageClass : t(`sex.${sex}`),
+                  colourName(loft, bird.colourId, language),
+                ]}
+              />
+            </View>
           </View>
           {hatchDate && (
-            <Text variant="muted">
-              {dotted(t('birds.hatchedOn', { date: day(hatchDate) }), age && say(age))}
-            </Text>
+            <DottedText parts={[t('birds.hatchedOn', { date: day(hatchDate) }), age && say(age)]} />
           )}
-          {greyed && <Badge label={bird.ancestorOnly ? t('birds.ancestorOnly') : departure} />}
+          {greyed && (
+            <Badge
+              className="max-w-full self-start"
+              label={bird.ancestorOnly ? t('birds.ancestorOnly') : departure}
+            />
+          )}
         </View>
       </View>
       <ColourHints bird={bird} />

@@ -32,7 +32,7 @@ export function RingStockForm({ stock }: { stock?: RingStock }) {
         control={control}
         name="firstRing"
         label={t('rings.first')}
-        placeholder={`D 9 ${thisYear % 100} KL 101`}
+        hint={t('common.example', { example: `D 9 ${thisYear % 100} KL 101` })}
         autoCapitalize="characters"
         autoCorrect={false}
       />
@@ -40,7 +40,7 @@ export function RingStockForm({ stock }: { stock?: RingStock }) {
         control={control}
         name="lastNumber"
         label={t('rings.last')}
-        placeholder="160"
+        hint={t('common.example', { example: '160' })}
         inputMode="numeric"
       />
       <TextField control={control} name="year" label={t('birds.fields.ringYear')} inputMode="numeric" />

@@ -39,7 +39,7 @@ function TaskRow({ task, place }: { task: Task; place: string }) {
     <View testID="task" className="flex-row flex-wrap items-center justify-end gap-2">
       <Pressable
         role="button"
-        className="min-h-11 shrink grow basis-scaled-144 flex-row items-center gap-3 active:opacity-60"
+        className="min-h-11 max-w-full grow basis-scaled-144 flex-row items-center gap-3 active:opacity-60"
         onPress={() => go('Brood', { id: brood.id })}
       >
         <IconTile icon={ICONS[kind]} />

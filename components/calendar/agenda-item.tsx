@@ -7,9 +7,8 @@ import { View } from 'react-native';
 import { useEdit } from '@/components/editing/use-edit';
 import { Card } from '@/components/ui/card';
 import { cx } from '@/components/ui/cx';
-import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import { TINTS } from '@/components/ui/tints';
 import { useGo } from '@/hooks/use-go';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
@@ -23,11 +22,11 @@ import type { Day } from '@/lib/time/day';
 import { EventForm } from './event-form';
 
 const KIND_STYLES = {
-  ringing: { icon: CircleDot, tint: TINTS.good },
-  hatch: { icon: Egg, tint: TINTS.good },
-  show: { icon: Trophy, tint: TINTS.info },
-  event: { icon: Pin, tint: TINTS.neutral },
-};
+  ringing: { icon: CircleDot, tint: 'good' },
+  hatch: { icon: Egg, tint: 'good' },
+  show: { icon: Trophy, tint: 'info' },
+  event: { icon: Pin, tint: 'neutral' },
+} as const;
 
 interface EntryCardProps {
   loft: Loft;
@@ -39,7 +38,6 @@ function EntryCard({ loft, entry, onEventSaved }: EntryCardProps) {
   const wording = useWording();
   const go = useGo();
   const { openForm } = useEdit();
-  const { icon, tint } = KIND_STYLES[entry.kind];
 
   function openEntry() {
     if (entry.kind === 'event') openForm(<EventForm event={entry.record} onSaved={onEventSaved} />);
@@ -48,9 +46,7 @@ function EntryCard({ loft, entry, onEventSaved }: EntryCardProps) {
 
   return (
     <Card testID={`entry-${entry.date}`} className="flex-row items-center py-2" onPress={openEntry}>
-      <View className={cx('h-10 w-10 items-center justify-center rounded-xl', tint.ground)}>
-        <Icon icon={icon} tone={tint.tone} />
-      </View>
+      <IconTile {...KIND_STYLES[entry.kind]} />
       <View className="flex-1">
         <Text variant="strong">{formatEntryTitle(loft, entry, wording)}</Text>
         <Text variant="muted">{formatEntryDetail(loft, entry, wording)}</Text>

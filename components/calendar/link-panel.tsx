@@ -23,14 +23,15 @@ function ProblemBanner({ problem, isLinked }: { problem: LinkProblem; isLinked: 
       <ButtonRow>
         {problem === 'permissionDenied' && (
           <Button
-            label={t('calendar.openSystemSettings')}
+            variant="banner"
+            label={t('common.openSystemSettings')}
             onPress={() => deviceCalendar.openSystemSettings()}
           />
         )}
         {problem === 'calendarMissing' && (
-          <Button label={t('calendar.link.choose')} onPress={chooseCalendar} />
+          <Button variant="banner" label={t('calendar.link.choose')} onPress={chooseCalendar} />
         )}
-        {isLinked && <Button variant="secondary" label={t('common.retry')} onPress={retryUpdate} />}
+        {isLinked && <Button variant="banner" label={t('common.retry')} onPress={retryUpdate} />}
       </ButtonRow>
     </Banner>
   );
@@ -54,7 +55,7 @@ export function LinkPanel() {
         />
       ) : (
         <View className="flex-row flex-wrap items-center justify-end rounded-xl bg-muted pl-3">
-          <View className="shrink grow basis-scaled-144 flex-row items-center gap-2 py-2">
+          <View className="max-w-full grow basis-scaled-144 flex-row items-center gap-2 py-2">
             <Icon icon={CalendarCheck} tone="primary" />
             <Text className="flex-1 text-sm">{t('calendar.link.linked', { title })}</Text>
           </View>

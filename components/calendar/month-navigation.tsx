@@ -26,7 +26,7 @@ function MonthPicker({ month, onChange }: MonthControlProps) {
     <Sheet title={t('calendar.chooseMonth')}>
       <View className="flex-row items-center">
         <IconButton icon={ChevronLeft} label={t('calendar.previousYear')} onPress={() => setYear(year - 1)} />
-        <Text variant="figure" tabular aria-live="polite" className="flex-1 text-center">
+        <Text variant="figure" tabular accessibilityLiveRegion="polite" className="flex-1 text-center">
           {year}
         </Text>
         <IconButton icon={ChevronRight} label={t('calendar.nextYear')} onPress={() => setYear(year + 1)} />
@@ -72,7 +72,7 @@ export function MonthNavigation({ month, onChange }: MonthControlProps) {
           fontSize={18}
           maxScale={1.7}
           variant="figure"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           className="shrink text-center"
         >
           {day(getFirstDay(month), 'monthYear')}

@@ -49,9 +49,13 @@ export function ReminderSettings() {
       {problem && (
         <Banner tint={isEnabled ? 'danger' : 'info'} text={t(`reminders.problems.${problem}`)}>
           {problem === 'permissionDenied' ? (
-            <Button label={t('calendar.openSystemSettings')} onPress={() => reminders.openSystemSettings()} />
+            <Button
+              variant="banner"
+              label={t('common.openSystemSettings')}
+              onPress={() => reminders.openSystemSettings()}
+            />
           ) : (
-            <Button label={t('common.retry')} onPress={scheduler.refreshReminders} />
+            <Button variant="banner" label={t('common.retry')} onPress={scheduler.refreshReminders} />
           )}
         </Banner>
       )}

@@ -21,7 +21,7 @@ export interface Done {
   action?: ToastAction;
 }
 
-export interface EditOptions extends Omit<CommitOptions, 'agreed'> {
+interface EditOptions extends Omit<CommitOptions, 'agreed'> {
   /** The toast with Undo. Without it the change is silent. */
   done?: string | ((saved: Saved) => Done);
   /** Shows a refusal in place of the usual toast. */
@@ -102,10 +102,10 @@ function createEditing({ store, access, device }: App, { t, say }: Wording) {
     /** Lets the user pick one of a few outcomes and saves it. The first is the likeliest. */
     commitOneOf: (title: string, choices: { label: string; action: Action }[]) =>
       gated(async () => {
-        const answers = choices.map((value, place) => ({
+        const answers = choices.map((value, index) => ({
           value,
           label: value.label,
-          variant: place ? ('soft' as const) : undefined,
+          variant: index === 0 && choices.length > 1 ? undefined : ('soft' as const),
         }));
         const chosen = await ask({ title, body: [], answers });
         if (chosen) await attempt(chosen.action, { done: t('common.recorded', { what: chosen.label }) }, []);

@@ -8,7 +8,7 @@ export function FieldRow({ children }: { children: ReactNode }) {
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-3">
       {Children.map(fields, (field) => (
-        <View className="shrink grow basis-scaled-128">{field}</View>
+        <View className="max-w-full grow basis-scaled-128">{field}</View>
       ))}
     </View>
   );

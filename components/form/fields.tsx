@@ -61,10 +61,12 @@ export function TextField<Values extends FieldValues, Parsed>(props: BoundProps<
         value={value ?? ''}
         onChangeText={change}
         placeholderTextColor={usePalette()['muted-foreground']}
+        // A multiline input grows, so that the sheet scrolls its caret above the keyboard.
+        scrollEnabled={!keypad.multiline}
         textAlignVertical={keypad.multiline ? 'top' : 'center'}
         className={cx(
           inputBox(invalid),
-          'py-2 font-normal text-base text-foreground',
+          'py-2 font-normal text-[1rem] text-foreground',
           keypad.multiline && 'min-h-20',
         )}
         {...keypad}
@@ -134,7 +136,7 @@ export function StepperField<Values extends FieldValues, Parsed>(
           disabled={value <= min}
           onPress={() => change(value - 1)}
         />
-        <Text variant="figure" tabular aria-live="polite" className="flex-1 text-center">
+        <Text variant="figure" tabular accessibilityLiveRegion="polite" className="flex-1 text-center">
           {value}
         </Text>
         <IconButton

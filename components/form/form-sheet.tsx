@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { useEdit } from '@/components/editing/use-edit';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { CappedText } from '@/components/ui/capped-text';
 import { Sheet } from '@/components/ui/sheet';
 import { useDismiss } from '@/components/ui/sheet-stack';
-import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-large-text';
 import { useBaseVersions } from '@/hooks/use-base-versions';
 import { useWording } from '@/hooks/use-wording';
 import type { Action } from '@/lib/loft/action';
@@ -37,6 +38,7 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
   const { t, say } = useWording();
   const { commit } = useEdit();
   const dismiss = useDismiss();
+  const isLargeText = useIsLargeText();
   const baseVersions = useBaseVersions();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
@@ -75,22 +77,25 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
     if (saved.records.some((record) => record.deleted)) remove.onRemoved?.();
   }
 
+  const saveAndNextButton = next && (
+    <Button
+      variant="secondary"
+      label={t('common.saveAndNext')}
+      className="max-w-full grow"
+      onPress={() => submit((values) => form.reset(next(values)))}
+    />
+  );
   const footer = (
     <>
       {failure ? <Banner tint="danger" text={failure} /> : null}
       {/* The faulty field may be scrolled out of view. */}
       {Object.keys(errors).length > 0 && (
-        <Text className="text-sm text-destructive">{t('common.checkFields')}</Text>
+        <CappedText fontSize={14} maxScale={1.4} className="text-destructive">
+          {t('common.checkFields')}
+        </CappedText>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {next && (
-          <Button
-            variant="secondary"
-            label={t('common.saveAndNext')}
-            className="max-w-full grow"
-            onPress={() => submit((values) => form.reset(next(values)))}
-          />
-        )}
+        {!isLargeText && saveAndNextButton}
         <Button
           label={saveLabel ?? t('common.save')}
           className="max-w-full grow-[3]"
@@ -103,6 +108,8 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
   return (
     <Sheet title={title} hasChanges={isDirty} footer={footer}>
       {children}
+      {/* With large text, a second button in the footer would leave no height for the fields. */}
+      {isLargeText && saveAndNextButton}
       {remove && (
         <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={confirmRemoval} />
       )}

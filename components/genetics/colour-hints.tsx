@@ -21,8 +21,7 @@ export function HintBanner({ hint, onSetSex }: { hint: ColourHint; onSetSex(sex:
   return (
     <Banner text={t(`genetics.hints.sex.${hint.sex}`)}>
       <Button
-        variant="secondary"
-        className="bg-card"
+        variant="banner"
         label={t(`genetics.hints.setSex.${hint.sex}`)}
         onPress={() => onSetSex(hint.sex)}
       />

@@ -34,7 +34,7 @@ function ColourLine({ row, percent, isCompact, children }: ColourLineProps) {
       <PhenotypeSwatch phenotype={row?.phenotype} size={isCompact ? 28 : 40} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant={isCompact ? 'body' : 'strong'} className="max-w-full shrink grow basis-scaled-112">
+          <Text variant={isCompact ? 'body' : 'strong'} className="max-w-full grow basis-scaled-112">
             {row ? upperFirst(row.name[wording.language]) : wording.t('genetics.results.otherColours')}
           </Text>
           <Text tabular variant={isCompact ? 'strong' : 'figure'}>

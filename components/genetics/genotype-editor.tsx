@@ -20,7 +20,7 @@ export function ColourPreview({ phenotype }: { phenotype: Phenotype | undefined 
   return (
     <View className="flex-row items-center gap-3 rounded-xl bg-muted p-3">
       <PhenotypeSwatch phenotype={phenotype} size={52} />
-      <Text variant="strong" aria-live="polite" className="min-w-0 flex-1">
+      <Text variant="strong" accessibilityLiveRegion="polite" className="min-w-0 flex-1">
         {phenotype ? formatColour(phenotype, wording) : wording.t('genetics.editor.noGenes')}
       </Text>
     </View>
@@ -59,7 +59,7 @@ function LocusField({ locus, alleles, isInvalid, onChange, onRemove }: LocusFiel
     >
       <View className="flex-row flex-wrap gap-2">
         {alleles.map((allele, index) => (
-          <View key={index} className="shrink grow basis-scaled-144">
+          <View key={index} className="max-w-full grow basis-scaled-168">
             <PickerButton
               label={getLabel(index)}
               text={getText(allele)}

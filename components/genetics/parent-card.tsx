@@ -17,7 +17,7 @@ export function ParentColumns({ renderParent }: { renderParent(sex: KnownSex): R
   return (
     <View className="flex-row flex-wrap gap-2">
       {KNOWN_SEXES.map((sex) => (
-        <View key={sex} className="shrink grow basis-scaled-144 gap-2">
+        <View key={sex} className="max-w-full grow basis-scaled-144 gap-2">
           {renderParent(sex)}
         </View>
       ))}

@@ -72,7 +72,7 @@ export function ParentGenesSheet({
           onChangeText={changeNotation}
           autoCapitalize="none"
           autoCorrect={false}
-          className={cx(inputBox(isInvalid), 'py-2 font-normal text-base text-foreground')}
+          className={cx(inputBox(isInvalid), 'py-2 font-normal text-[1rem] text-foreground')}
         />
       </Field>
       <GenotypeEditor genotype={genotype} sex={sex} onChange={changeGenotype} />

@@ -35,9 +35,9 @@ export function UnpredictableColour({ colourId, onResolve }: UnpredictableColour
         <ButtonRow>
           {candidateIds.map((id) => (
             <Button
+              variant="banner"
               key={id}
-              variant="secondary"
-              className="bg-card"
+
               label={colourName(loft, id, language) ?? id}
               onPress={() => onResolve(id)}
             />
@@ -46,8 +46,7 @@ export function UnpredictableColour({ colourId, onResolve }: UnpredictableColour
       )}
       {ownColour && (
         <Button
-          variant="secondary"
-          className="bg-card"
+          variant="banner"
           label={t('genetics.editor.colourButton')}
           onPress={() => openForm(<ColourGenesForm colour={ownColour} />)}
         />

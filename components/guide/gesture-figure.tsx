@@ -73,7 +73,7 @@ export function GestureFigure({ gesture }: { gesture: GestureName }) {
           strokeLinejoin="round"
         />
       </Svg>
-      <View accessible className="shrink grow basis-scaled-128">
+      <View accessible className="max-w-full grow basis-scaled-128">
         <Text variant="strong">{t(`guide.gestures.${gesture}.title`)}</Text>
         <Text variant="muted">{t(`guide.gestures.${gesture}.text`)}</Text>
       </View>

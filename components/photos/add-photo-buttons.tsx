@@ -58,7 +58,11 @@ export function AddPhotoButtons({ birdId, media }: { birdId: string; media: Medi
     <>
       {isCameraDenied && (
         <Banner tint="danger" text={t('photos.errors.cameraDenied')}>
-          <Button variant="secondary" label={t('photos.openSettings')} onPress={camera.openSystemSettings} />
+          <Button
+            variant="banner"
+            label={t('common.openSystemSettings')}
+            onPress={camera.openSystemSettings}
+          />
         </Banner>
       )}
       <ButtonRow>

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { cx } from '@/components/ui/cx';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-large-text';
 import { useGo } from '@/hooks/use-go';
 import { useLoftValue } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
@@ -33,6 +34,7 @@ interface BreederRowProps {
 function BreederRow({ bird, isInCouple, showBreed }: BreederRowProps) {
   const wording = useWording();
   const go = useGo();
+  const isLargeText = useIsLargeText();
   const detail = useLoftValue((loft) => {
     const bestResult = findBestResult(loft, bird.id);
     return dotted(
@@ -47,7 +49,7 @@ function BreederRow({ bird, isInCouple, showBreed }: BreederRowProps) {
       onPress={() => go('Bird', { id: bird.id })}
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
     >
-      <ColourSwatch colourId={bird.colourId} size={36} />
+      {!isLargeText && <ColourSwatch colourId={bird.colourId} size={36} />}
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
           {isInCouple && <SexSymbol sex={bird.sex} size={16} />}
@@ -99,7 +101,7 @@ export function PairingCard({
   return (
     <Card testID="pairing" className="gap-2">
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <View className="shrink grow basis-scaled-168 gap-1">
+        <View className="max-w-full grow basis-scaled-168 gap-1">
           {(subject === 'pair' ? [cock, hen] : [pairing[subject]]).map((bird) => (
             <BreederRow
               key={bird.sex}
@@ -117,7 +119,7 @@ export function PairingCard({
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="shrink grow basis-scaled-144 gap-1">
+        <View className="max-w-full grow basis-scaled-144 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <RelationshipBadge pairing={pairing} subject={subject} />
             <PairSwatches cock={cock} hen={hen} />

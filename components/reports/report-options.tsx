@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BreedFilterChip } from '@/components/birds/breed-filter-chip';
 import { useEdit } from '@/components/editing/use-edit';
 import { Chip, ChipRow, yearOptions } from '@/components/ui/chip';
 import { FilterChip } from '@/components/ui/filter-chip';
@@ -13,7 +14,6 @@ import { useWording } from '@/hooks/use-wording';
 import { showSeasonOf } from '@/lib/birds/age';
 import { flockOf } from '@/lib/birds/flock';
 import { listOffspringSeasons } from '@/lib/breeding/offspring';
-import { breedName } from '@/lib/catalogue';
 import { findLatestOffspringSeason } from '@/lib/reports/offspring';
 import { listRegisterYears } from '@/lib/reports/register-entries';
 import type { ReportKind, ReportRequest, RequestOf } from '@/lib/reports/request';
@@ -56,17 +56,12 @@ function YearChip({
 }
 
 function FlockOptions({ request, onChange }: OptionsProps<'flock'>) {
-  const { t, language } = useWording();
+  const { t } = useWording();
   const loft = useLoft();
-  const breeds = compact(uniq(flockOf(loft).map(({ breedId }) => breedId)))
-    .map((id) => ({ value: id, label: breedName(loft, id, language) ?? '' }))
-    .filter(({ label }) => label)
-    .sort((a, b) => a.label.localeCompare(b.label, language));
   return (
     <OptionRow>
-      <FilterChip
-        label={t('birds.fields.breed')}
-        options={breeds}
+      <BreedFilterChip
+        breedIds={compact(uniq(flockOf(loft).map(({ breedId }) => breedId)))}
         value={request.breedId}
         onChange={(breedId) => onChange({ ...request, breedId })}
       />

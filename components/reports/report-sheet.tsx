@@ -6,11 +6,11 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner, RetryBanner } from '@/components/ui/banner';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { showSheet } from '@/components/ui/sheet-stack';
-import { EmptyState, ProgressBar } from '@/components/ui/states';
+import { EmptyState, ProgressState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app-context';
 import { useWording } from '@/hooks/use-wording';
@@ -25,25 +25,7 @@ import { useReport } from './use-report';
 
 function RenderProgress({ progress }: { progress: StoreApi<number> }) {
   const { t } = useWording();
-  return (
-    <View className="flex-1 justify-center gap-3 px-8">
-      <Text variant="muted" className="text-center">
-        {t('reports.preparing')}
-      </Text>
-      <ProgressBar share={useStore(progress)} label={t('reports.preparing')} />
-    </View>
-  );
-}
-
-function FailureBanner({ text, onRetry }: { text: string; onRetry(): void }) {
-  const { t } = useWording();
-  return (
-    <View className="px-4">
-      <Banner tint="danger" text={text}>
-        <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
-      </Banner>
-    </View>
-  );
+  return <ProgressState share={useStore(progress)} label={t('reports.preparing')} />;
 }
 
 function ReportContent({ kind, report }: { kind: ReportKind; report: Report }) {
@@ -71,7 +53,9 @@ function ReportContent({ kind, report }: { kind: ReportKind; report: Report }) {
         </View>
       ) : null}
       {hasPreviewFailed ? (
-        <FailureBanner text={t('reports.errors.preview')} onRetry={() => setHasPreviewFailed(false)} />
+        <View className="px-4">
+          <RetryBanner text={t('reports.errors.preview')} onRetry={() => setHasPreviewFailed(false)} />
+        </View>
       ) : (
         <ReportPreview
           html={report.previewHtml}
@@ -96,7 +80,7 @@ function ReportActions({ report }: { report: Report | undefined }) {
   );
   return (
     <>
-      <Text variant="muted" aria-live="polite" className="text-center">
+      <Text variant="muted" accessibilityLiveRegion="polite" className="text-center">
         {summary}
       </Text>
       <ButtonRow>
@@ -131,7 +115,11 @@ function ReportSheet({ initialRequest }: { initialRequest: ReportRequest }) {
       <ReportOptions request={request} onChange={setRequest} />
       <View className="flex-1">
         {report && <ReportContent kind={request.kind} report={report} />}
-        {failure && <FailureBanner text={say(failure)} onRetry={retry} />}
+        {failure && (
+          <View className="px-4">
+            <RetryBanner text={say(failure)} onRetry={retry} />
+          </View>
+        )}
         {!report && !failure && <RenderProgress progress={progress} />}
       </View>
     </Sheet>

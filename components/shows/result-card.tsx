@@ -31,12 +31,12 @@ function ResultCard({ result, title, detail, link }: ResultCardProps) {
   const { t } = useWording();
   const { openForm } = useEdit();
   return (
-    <Card className="flex-row items-start gap-0 p-0">
+    <Card className="flex-row flex-wrap items-start gap-0 p-0">
       <IconButton variant="soft" className="ml-3 mt-3" label={t('shows.open', { name: title })} {...link} />
       <Pressable
         role="button"
         testID="result"
-        className="min-h-[68px] flex-1 gap-0.5 p-3 active:opacity-60"
+        className="min-h-[68px] max-w-full grow basis-scaled-144 gap-0.5 p-3 active:opacity-60"
         onPress={() => openForm(<ResultForm result={result} />)}
       >
         <CardHead title={title}>

@@ -1,15 +1,15 @@
 import { range } from 'es-toolkit';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { useEdit } from '@/components/editing/use-edit';
 import { setLastImport } from '@/components/transfer/last-import';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
+import { NoMatches } from '@/components/ui/no-matches';
 import { withProgress } from '@/components/ui/progress-sheet';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { ProgressState } from '@/components/ui/states';
 import { useApp } from '@/context/app-context';
 import { useWording } from '@/hooks/use-wording';
 import { formatConfirmLabel, summarizeImport } from '@/lib/spreadsheets/labels';
@@ -21,7 +21,6 @@ import { progressBetween } from '@/lib/time/slices';
 import { createImportSnapshot } from '@/lib/transfer/snapshots';
 
 import { FileSummary } from './file-summary';
-import { ImportProgress } from './import-progress';
 import { ImportQuestions } from './import-questions';
 import type { FinishedImport } from './import-result';
 import { DraftCard, ProblemCard } from './preview-cards';
@@ -78,7 +77,7 @@ export function ImportPreview({ spreadsheet, onChange, onPickFile, onFinish }: I
         onPickFile={onPickFile}
       />
       {analysis && <ImportQuestions analysis={analysis} answers={answers} onChange={setAnswers} />}
-      {isPending && <ImportProgress label={t('spreadsheets.progress.checking')} percent={percent} />}
+      {isPending && <ProgressState label={t('spreadsheets.progress.checking')} share={percent / 100} />}
       {!isPending && failure && <Banner tint="danger" text={say(failure)} />}
       {plan && <PreviewTabs plan={plan} value={tab} onChange={setSelectedTab} />}
       {skippedCount > 0 && (
@@ -91,30 +90,27 @@ export function ImportPreview({ spreadsheet, onChange, onPickFile, onFinish }: I
   );
 
   return (
-    <Screen title={t('spreadsheets.screenTitle')} subtitle={t('spreadsheets.preview.subtitle')}>
+    <Screen
+      title={t('spreadsheets.screenTitle')}
+      subtitle={t('spreadsheets.preview.subtitle')}
+      footer={
+        plan && (
+          <Button
+            label={formatConfirmLabel(plan, wording)}
+            disabled={!plan.records.length}
+            onPress={confirmImport}
+          />
+        )
+      }
+    >
       <List
         header={header}
         items={range(plan?.[tab].length ?? 0)}
         keyOf={(index) => `${tab} ${index}`}
         kindOf={() => tab}
         renderItem={(index) => (plan ? <PreviewItem plan={plan} tab={tab} index={index} /> : null)}
-        empty={
-          plan && (
-            <Text variant="muted" className="p-6 text-center">
-              {t(`spreadsheets.preview.empty.${tab}`)}
-            </Text>
-          )
-        }
+        empty={plan && <NoMatches text={t(`spreadsheets.preview.empty.${tab}`)} />}
       />
-      {plan && (
-        <View className="border-t border-border px-4 py-3">
-          <Button
-            label={formatConfirmLabel(plan, wording)}
-            disabled={!plan.records.length}
-            onPress={confirmImport}
-          />
-        </View>
-      )}
     </Screen>
   );
 }

@@ -8,10 +8,9 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { ScrollScreen } from '@/components/ui/screen';
-import { EmptyState } from '@/components/ui/states';
+import { EmptyState, ProgressState } from '@/components/ui/states';
 import { useWording } from '@/hooks/use-wording';
 
-import { ImportProgress } from './import-progress';
 import type { SpreadsheetPicker } from './use-spreadsheet-picker';
 
 const HINTS = [
@@ -25,7 +24,7 @@ export function ImportStart({ pickFile, percent, failure }: SpreadsheetPicker) {
   if (percent !== undefined) {
     return (
       <ScrollScreen title={t('spreadsheets.screenTitle')}>
-        <ImportProgress label={t('spreadsheets.progress.reading')} percent={percent} />
+        <ProgressState label={t('spreadsheets.progress.reading')} share={percent / 100} />
       </ScrollScreen>
     );
   }

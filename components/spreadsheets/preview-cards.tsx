@@ -76,7 +76,7 @@ export function DraftCard({ draft, loftAfter }: { draft: Draft; loftAfter: Loft 
       className={cx('gap-1', bird.greyed ? 'border-dashed border-input' : 'border-solid')}
     >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="strong" tabular className="shrink text-[1.0625rem] leading-6">
+        <Text variant="cardTitle" tabular className="shrink">
           {bird.ringNumber}
         </Text>
         <SexSymbol sex={bird.sex} />

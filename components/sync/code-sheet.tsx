@@ -4,7 +4,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { View } from 'react-native';
 
 import { usePrintNotice } from '@/components/reports/use-print-notice';
-import { Banner } from '@/components/ui/banner';
+import { Banner, RetryBanner } from '@/components/ui/banner';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { ask, Sheet } from '@/components/ui/sheet';
 import { Busy } from '@/components/ui/states';
@@ -91,11 +91,7 @@ export function CodeSheet() {
     <Sheet title={t('sync.code.title')}>
       {codes && <CodeDetails {...codes} onReplaced={retry} />}
       {!codes && pending && <Busy />}
-      {!codes && !pending && (
-        <Banner tint="danger" text={t('sync.code.readFailed')}>
-          <Button label={t('common.retry')} onPress={retry} />
-        </Banner>
-      )}
+      {!codes && !pending && <RetryBanner text={t('sync.code.readFailed')} onRetry={retry} />}
     </Sheet>
   );
 }

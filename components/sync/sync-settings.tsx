@@ -91,8 +91,8 @@ function SyncControls() {
       {isDeletionComplete && <Banner tint="good" text={t('sync.deletion.done')} />}
       {mode === 'signedOut' && (
         <Banner tint="danger" text={`${t('sync.stopped')}. ${t('sync.signedOut')}`}>
-          <Button label={t('sync.join.title')} onPress={openJoinSheet} />
-          <Button variant="ghost" label={t('sync.setUp.again')} onPress={askForAccount} />
+          <Button variant="banner" label={t('sync.join.title')} onPress={openJoinSheet} />
+          <Button variant="banner" label={t('sync.setUp.again')} onPress={askForAccount} />
         </Banner>
       )}
     </>

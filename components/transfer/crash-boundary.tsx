@@ -31,7 +31,14 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
-      <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', paddingBottom: bottom }}>
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          justifyContent: 'center',
+          paddingHorizontal: 16,
+          paddingBottom: bottom,
+        }}
+      >
         <EmptyState icon={TriangleAlert} title={t('transfer.crash.title')} text={t('transfer.crash.text')}>
           <Button label={t('common.retry')} onPress={() => resetErrorBoundary()} />
           <Button variant="soft" icon={FileDown} label={t('transfer.export.label')} onPress={exportRecords} />

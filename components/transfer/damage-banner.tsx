@@ -1,6 +1,5 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -15,7 +14,7 @@ import { useWording } from '@/hooks/use-wording';
 import { SnapshotList } from './snapshot-list';
 import { useImport } from './use-import';
 
-const useIsDamaged = () => useLoftState(({ damage }) => damage.length > 0);
+export const useIsDamaged = () => useLoftState(({ damage }) => damage.length > 0);
 
 function RepairSheet() {
   const { t } = useWording();
@@ -53,14 +52,12 @@ function RepairSheet() {
   );
 }
 
-export function DamageBanner({ className = 'px-4 pt-3' }: { className?: string }) {
+export function DamageBanner() {
   const { t } = useWording();
   if (!useIsDamaged()) return null;
   return (
-    <View className={className}>
-      <Banner tint="danger" text={t('transfer.damage.banner')}>
-        <Button label={t('transfer.damage.repair')} onPress={() => openSheet(() => <RepairSheet />)} />
-      </Banner>
-    </View>
+    <Banner tint="danger" text={t('transfer.damage.banner')}>
+      <Button label={t('transfer.damage.repair')} onPress={() => openSheet(() => <RepairSheet />)} />
+    </Banner>
   );
 }

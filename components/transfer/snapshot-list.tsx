@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { Banner, RetryBanner } from '@/components/ui/banner';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Busy } from '@/components/ui/states';
 import { useApp } from '@/context/app-context';
@@ -21,11 +20,7 @@ export function SnapshotList({ onSelect }: { onSelect(snapshot: Snapshot): unkno
   const { value: snapshots, failure, retry } = useAsync(loadSnapshots);
 
   if (failure) {
-    return (
-      <Banner tint="danger" text={say(failure)}>
-        <Button variant="secondary" label={t('common.retry')} onPress={retry} />
-      </Banner>
-    );
+    return <RetryBanner text={say(failure)} onRetry={retry} />;
   }
   if (!snapshots) return <Busy />;
   if (!snapshots.length) return <Banner tint="neutral" text={t('transfer.snapshots.empty')} />;

@@ -66,7 +66,7 @@ export function TransferSettings() {
 
   return (
     <Section title={t('transfer.title')} note={t('transfer.note')}>
-      <DamageBanner className="" />
+      <DamageBanner />
       {hasSnapshotFailed && <Banner tint="danger" text={t('transfer.snapshots.dailyFailed')} />}
       <RowGroup>
         <Row

@@ -16,7 +16,7 @@ interface BadgeProps {
 export function Badge({ label, tint = 'neutral', icon, className }: BadgeProps) {
   const { ground, ink, tone } = TINTS[tint];
   return (
-    <View className={cx('shrink flex-row items-center gap-1 rounded-full px-2.5 py-1', ground, className)}>
+    <View className={cx('shrink flex-row items-center gap-1 rounded-2xl px-2.5 py-1', ground, className)}>
       {icon && <Icon icon={icon} tone={tone} size={14} />}
       <Text className={cx('shrink font-semibold text-xs', ink)}>{label}</Text>
     </View>

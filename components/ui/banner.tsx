@@ -4,10 +4,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useWording } from '@/hooks/use-wording';
+
+import { Button } from './button';
 import { cx } from './cx';
 import { Icon } from './icon';
 import { Text } from './text';
 import { TINTS, type Tint } from './tints';
+import { type OnPress } from './use-press';
 
 const ICONS = { neutral: Info, info: Info, good: Check, danger: TriangleAlert };
 
@@ -28,5 +32,14 @@ export function Banner({ text, tint = 'info', children }: BannerProps) {
       </View>
       {children}
     </View>
+  );
+}
+
+export function RetryBanner({ text, onRetry }: { text: string; onRetry: OnPress }) {
+  const { t } = useWording();
+  return (
+    <Banner tint="danger" text={text}>
+      <Button variant="banner" label={t('common.retry')} onPress={onRetry} />
+    </Banner>
   );
 }

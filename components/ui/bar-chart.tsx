@@ -9,12 +9,12 @@ import type { Tone } from '@/theme/palette';
 import { Button } from './button';
 import { Text } from './text';
 
-export interface BarSeries {
+interface BarSeries {
   label: string;
   tone: Tone;
 }
 
-export interface BarGroup {
+interface BarGroup {
   label: string;
   /** Replaces `label` on the axis. */
   shortLabel?: string;

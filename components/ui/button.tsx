@@ -5,26 +5,33 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { usePalette } from '@/context/theme-context';
 import type { Tone } from '@/theme/palette';
 
+import { ControlLabel } from './capped-text';
 import { cx } from './cx';
 import { Icon } from './icon';
-import { Text } from './text';
+import { useIsLargeText } from './use-large-text';
 import { usePress, type OnPress } from './use-press';
 
-const LOOKS = {
-  primary: { ground: 'bg-primary', tone: 'primary-foreground' },
-  secondary: { ground: 'bg-muted', tone: 'foreground' },
-  soft: { ground: 'bg-primary-soft', tone: 'primary' },
-  ghost: { ground: 'bg-transparent', tone: 'foreground' },
-  link: { ground: 'bg-transparent', tone: 'primary' },
-  destructive: { ground: 'bg-destructive-soft', tone: 'destructive' },
-  mark: { ground: 'bg-mark-soft', tone: 'mark' },
-} satisfies Record<string, { ground: string; tone: Tone }>;
+const VARIANTS = {
+  primary: {
+    backgroundClass: 'bg-primary',
+    textClass: 'text-primary-foreground',
+    tone: 'primary-foreground',
+  },
+  secondary: { backgroundClass: 'bg-muted', textClass: 'text-foreground', tone: 'foreground' },
+  /** On the tinted background of a `Banner`. */
+  banner: { backgroundClass: 'bg-card', textClass: 'text-foreground', tone: 'foreground' },
+  soft: { backgroundClass: 'bg-primary-soft', textClass: 'text-primary', tone: 'primary' },
+  ghost: { backgroundClass: 'bg-transparent', textClass: 'text-foreground', tone: 'foreground' },
+  link: { backgroundClass: 'bg-transparent', textClass: 'text-primary', tone: 'primary' },
+  destructive: { backgroundClass: 'bg-destructive-soft', textClass: 'text-destructive', tone: 'destructive' },
+  mark: { backgroundClass: 'bg-mark-soft', textClass: 'text-mark', tone: 'mark' },
+} satisfies Record<string, { backgroundClass: string; textClass: string; tone: Tone }>;
 
 export interface ButtonProps {
   label: string;
   /** While a promise from it is pending the button is busy; if that rejects, a toast says why. */
   onPress: OnPress;
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   disabled?: boolean;
   /** What a screen reader says where the label alone would not tell this button from its neighbours. */
@@ -42,7 +49,8 @@ export function Button({
   className,
 }: ButtonProps) {
   const { press, busy } = usePress(onPress);
-  const { ground, tone } = LOOKS[variant];
+  const { backgroundClass, textClass, tone } = VARIANTS[variant];
+  const hasRoomForIcon = !useIsLargeText() || label === '';
   const color = usePalette()[tone];
   return (
     <Pressable
@@ -53,17 +61,17 @@ export function Button({
       onPress={press}
       className={cx(
         'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-3 py-2 active:opacity-60',
-        ground,
+        backgroundClass,
         disabled && 'opacity-40',
         className,
       )}
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}
-      {!busy && icon && <Icon icon={icon} tone={tone} size={label ? 18 : 22} filled={variant === 'mark'} />}
+      {!busy && icon && hasRoomForIcon && (
+        <Icon icon={icon} tone={tone} size={label ? 18 : 22} filled={variant === 'mark'} />
+      )}
       {label !== '' && (
-        <Text className="shrink text-center font-semibold" style={{ color }}>
-          {label}
-        </Text>
+        <ControlLabel className={cx('shrink text-center font-semibold', textClass)}>{label}</ControlLabel>
       )}
     </Pressable>
   );

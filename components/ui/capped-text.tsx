@@ -19,3 +19,8 @@ export function CappedText({
     />
   );
 }
+
+/** The label of a button, row or picker. At its maximum of 27 px, 16 letters still fit a 320 px screen. */
+export function ControlLabel(props: Omit<TextProps, 'style'>) {
+  return <CappedText {...props} fontSize={16} maxScale={1.7} />;
+}

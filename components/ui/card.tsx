@@ -31,10 +31,8 @@ export function CardHead({
 }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <View className="shrink grow basis-scaled-144">
-        <Text variant="strong" className="text-[1.0625rem] leading-[1.5rem]">
-          {title}
-        </Text>
+      <View className="max-w-full grow basis-scaled-144">
+        <Text variant="cardTitle">{title}</Text>
         {detail ? <Text variant="muted">{detail}</Text> : null}
       </View>
       {children}

@@ -25,7 +25,8 @@ export function Chip({ label, on, onPress, role }: ChipProps) {
       aria-selected={role === 'tab' ? on : undefined}
       onPress={onPress}
       className={cx(
-        'min-h-11 flex-row items-center gap-1 rounded-full border px-3.5 active:opacity-60',
+        'min-h-11 grow flex-row items-center justify-center gap-1 rounded-full border active:opacity-60',
+        role === 'button' ? 'pl-3 pr-2' : 'px-3',
         on ? 'border-primary bg-primary-soft' : 'border-border bg-card',
       )}
     >
@@ -36,12 +37,26 @@ export function Chip({ label, on, onPress, role }: ChipProps) {
   );
 }
 
+interface ChipRowProps {
+  children: ReactNode;
+  role?: 'tablist';
+  /** Wraps instead of scrolling, so that every chip is visible. */
+  wrap?: boolean;
+}
+
 /** Scrolls sideways, out to the edges of the page or sheet that it stands in. */
-export function ChipRow({ children, role }: { children: ReactNode; role?: 'tablist' }) {
+export function ChipRow({ children, role, wrap }: ChipRowProps) {
+  if (wrap) {
+    return (
+      <View role={role} className="flex-row flex-wrap gap-1.5">
+        {children}
+      </View>
+    );
+  }
   return (
     <View className="-mx-4">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <View role={role} className="flex-row gap-2 px-4">
+        <View role={role} className="flex-row gap-1.5 px-4">
           {children}
         </View>
       </ScrollView>
@@ -49,15 +64,15 @@ export function ChipRow({ children, role }: { children: ReactNode; role?: 'tabli
   );
 }
 
-interface ChipTabsProps<Value> {
+interface ChipTabsProps<Value> extends Pick<ChipRowProps, 'wrap'> {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
 }
 
-export function ChipTabs<Value>({ options, value, onChange }: ChipTabsProps<Value>) {
+export function ChipTabs<Value>({ options, value, onChange, wrap }: ChipTabsProps<Value>) {
   return (
-    <ChipRow role="tablist">
+    <ChipRow role="tablist" wrap={wrap}>
       {options.map((option) => (
         <Chip
           key={option.label}

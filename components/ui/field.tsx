@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { useWording } from '@/hooks/use-wording';
 
 import { IconButton } from './button';
+import { ControlLabel } from './capped-text';
 import { cx } from './cx';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -15,7 +16,7 @@ import { Text } from './text';
 export const inputBox = (invalid: boolean | undefined) =>
   cx('min-h-12 rounded-xl border bg-card px-3', invalid ? 'border-2 border-destructive' : 'border-input');
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
@@ -43,7 +44,7 @@ export function Field({ label, hint, error, onClear, className, children }: Fiel
         )}
       </View>
       {error ? (
-        <View role="alert" className="flex-row gap-1.5">
+        <View role="alert" className="flex-row items-center gap-1.5">
           <Icon icon={CircleAlert} tone="destructive" size={18} />
           <Text className="flex-1 text-sm text-destructive">{error}</Text>
         </View>
@@ -53,7 +54,7 @@ export function Field({ label, hint, error, onClear, className, children }: Fiel
   );
 }
 
-export interface PickerButtonProps {
+interface PickerButtonProps {
   label: string;
   /** What is chosen now. */
   text: string | undefined;
@@ -82,7 +83,7 @@ export function PickerButton({
       className={cx(inputBox(invalid), 'flex-row items-center gap-2 py-2 active:opacity-60')}
     >
       {leading}
-      <Text className={cx('flex-1', !text && 'text-muted-foreground')}>{shown}</Text>
+      <ControlLabel className={cx('flex-1', !text && 'text-muted-foreground')}>{shown}</ControlLabel>
       <Icon icon={icon} tone="muted-foreground" />
     </Pressable>
   );

@@ -8,12 +8,12 @@ import { searchKey } from '@/lib/text/compare';
 
 import { Button } from './button';
 import { List } from './list';
+import { NoMatches } from './no-matches';
 import type { Option } from './option';
 import { ChoiceRow } from './rows';
 import { SearchInput } from './search-input';
 import { Sheet } from './sheet';
 import { openSheet } from './sheet-stack';
-import { Text } from './text';
 
 const MOST_WITHOUT_SEARCH = 12;
 
@@ -88,11 +88,7 @@ function OptionSheet<Value>(props: OptionChoice<Value> & { onPick(option: Option
         restartOn={search}
         keyOf={({ option }) => String(option.value)}
         renderItem={({ option }) => row(option)}
-        empty={
-          <Text variant="muted" className="p-6 text-center">
-            {t('common.nothingFound')}
-          </Text>
-        }
+        empty={<NoMatches />}
       />
     </Sheet>
   );

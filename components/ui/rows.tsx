@@ -6,12 +6,15 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
 
-import { useFontScale, usePalette } from '@/context/theme-context';
+import { usePalette } from '@/context/theme-context';
 
+import { ControlLabel } from './capped-text';
 import { Card } from './card';
 import { cx } from './cx';
 import { Icon } from './icon';
 import { Text } from './text';
+import { TINTS, type Tint } from './tints';
+import { useIsLargeText } from './use-large-text';
 import { usePress, type OnPress } from './use-press';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 py-2';
@@ -22,27 +25,28 @@ interface RowContentProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown below `detail`. */
+  children?: ReactNode;
 }
 
-const MAX_FONT_SCALE_WITH_ICON = 1.4;
-
 /** Decoration, so it gives up its width to large text. */
-export function IconTile({ icon }: { icon: LucideIcon }) {
-  if (useFontScale() > MAX_FONT_SCALE_WITH_ICON) return null;
+export function IconTile({ icon, tint = 'good' }: { icon: LucideIcon; tint?: Tint }) {
+  if (useIsLargeText()) return null;
   return (
-    <View className="h-10 w-10 items-center justify-center rounded-xl bg-primary-soft">
-      <Icon icon={icon} tone="primary" />
+    <View className={cx('h-10 w-10 items-center justify-center rounded-xl', TINTS[tint].ground)}>
+      <Icon icon={icon} tone={TINTS[tint].tone} />
     </View>
   );
 }
 
-function RowContent({ label, detail, icon, leading, trailing }: RowContentProps) {
+function RowContent({ label, detail, icon, leading, trailing, children }: RowContentProps) {
   return (
     <>
       {icon ? <IconTile icon={icon} /> : leading}
       <View className="flex-1">
-        <Text className="font-semibold">{label}</Text>
+        <ControlLabel className="font-semibold">{label}</ControlLabel>
         {detail ? <Text variant="muted">{detail}</Text> : null}
+        {children}
       </View>
       {trailing}
     </>
@@ -81,7 +85,9 @@ export function Row({ onPress, ...content }: RowContentProps & { onPress?: OnPre
       {busy ? (
         <ActivityIndicator aria-hidden color={primary} />
       ) : (
-        <Icon icon={ChevronRight} tone="muted-foreground" />
+        <View className="-ml-2">
+          <Icon icon={ChevronRight} tone="muted-foreground" />
+        </View>
       )}
     </Pressable>
   );
@@ -123,7 +129,7 @@ export function SwitchRow({ on, disabled, onChange, ...content }: SwitchRowProps
       <RowContent {...content} />
       {busy && <ActivityIndicator aria-hidden color={primary} />}
       <Switch
-        aria-label={content.label}
+        accessibilityLabel={content.label}
         value={on}
         disabled={disabled}
         onValueChange={press}

@@ -8,6 +8,7 @@ import { MAX_LINE } from '@/lib/records/fields';
 
 import { IconButton } from './button';
 import { Icon } from './icon';
+import { useIsLargeText } from './use-large-text';
 
 interface SearchInputProps {
   label: string;
@@ -23,14 +24,15 @@ export function SearchInput({ label, value, onChange }: SearchInputProps) {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        // A placeholder cannot wrap.
+        placeholder={useIsLargeText() ? t('common.search') : label}
         placeholderTextColor={usePalette()['muted-foreground']}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_LINE}
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 font-normal text-base text-foreground web:outline-none"
+        className="min-h-12 min-w-0 flex-1 font-normal text-[1rem] text-foreground web:outline-none"
       />
       {value !== '' && <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />}
     </View>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/hooks/use-wording';
 
 import { Button, IconButton, type ButtonProps } from './button';
+import { CappedText } from './capped-text';
 import { cx } from './cx';
 import { openSheet, useDismiss } from './sheet-stack';
 import { Text } from './text';
@@ -17,7 +18,7 @@ const RISE_MS = 140;
 const DOUBLE_PRESS_MS = 400;
 const ROOM_FOR_TOAST = 64;
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   children: ReactNode;
   /** Stays in view above the keyboard. */
@@ -57,7 +58,7 @@ export function Sheet({ title, children, footer, fill, hasChanges, locked }: She
   useBackButton(leave);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
       <View className="flex-1 justify-end" style={{ paddingTop: insets.top + ROOM_FOR_TOAST }}>
         <Pressable
           aria-hidden
@@ -65,7 +66,18 @@ export function Sheet({ title, children, footer, fill, hasChanges, locked }: She
           className="absolute inset-0 bg-black/60"
           onPress={() => isSettled.current && leave()}
         />
-        <Animated.View style={[{ flexShrink: 1, flexGrow: fill ? 1 : 0, pointerEvents: 'box-none' }, rising]}>
+        <Animated.View
+          style={[
+            {
+              flexShrink: 1,
+              flexGrow: fill ? 1 : 0,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+              pointerEvents: 'box-none',
+            },
+            rising,
+          ]}
+        >
           <View
             role="dialog"
             aria-modal
@@ -75,9 +87,9 @@ export function Sheet({ title, children, footer, fill, hasChanges, locked }: She
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="min-h-16 flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-              <Text variant="heading" className="flex-1">
+              <CappedText variant="heading" fontSize={20} maxScale={1.4} className="flex-1">
                 {title}
-              </Text>
+              </CappedText>
               {!locked && <IconButton icon={X} label={t('common.close')} onPress={() => void leave()} />}
             </View>
             {fill ? (

@@ -14,6 +14,7 @@ const looks = cva('min-w-0 font-normal text-foreground', {
       body: 'text-base',
       title: 'font-extrabold text-2xl text-primary',
       heading: 'font-bold text-xl',
+      cardTitle: 'font-bold text-[1.0625rem] leading-[1.5rem]',
       strong: 'font-bold text-base',
       figure: 'font-extrabold text-lg',
       muted: 'text-sm text-muted-foreground',

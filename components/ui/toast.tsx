@@ -5,8 +5,8 @@ import { toast } from 'sonner-native';
 import { reasonOf, say } from '@/lib/text/message';
 import { i18n } from '@/locales';
 
+import { CappedText } from './capped-text';
 import { Icon } from './icon';
-import { Text } from './text';
 
 export interface ToastAction {
   label: string;
@@ -22,6 +22,8 @@ interface Notice {
 
 /** One toast at a time, so that Undo always means the last change. */
 const TOAST_ID = 'notice';
+/** A toast cannot scroll, and covers the screen below it. */
+const MAX_FONT_SCALE = 1.5;
 
 function NoticeCard({ text, actions = [], alert }: Notice) {
   return (
@@ -32,9 +34,11 @@ function NoticeCard({ text, actions = [], alert }: Notice) {
     >
       <View className="min-w-40 flex-1 flex-row items-center gap-2 p-2">
         {alert && <Icon icon={CircleAlert} tone="toast-foreground" />}
-        <Text className="flex-1 text-sm text-toast-foreground">{text}</Text>
+        <CappedText fontSize={14} maxScale={MAX_FONT_SCALE} className="flex-1 text-toast-foreground">
+          {text}
+        </CappedText>
       </View>
-      <View className="flex-row">
+      <View className="max-w-full flex-row flex-wrap justify-end">
         {actions.map(({ label, onPress }) => (
           <Pressable
             key={label}
@@ -45,7 +49,9 @@ function NoticeCard({ text, actions = [], alert }: Notice) {
               onPress();
             }}
           >
-            <Text className="font-bold text-sm text-toast-action">{label}</Text>
+            <CappedText fontSize={14} maxScale={MAX_FONT_SCALE} className="font-bold text-toast-action">
+              {label}
+            </CappedText>
           </Pressable>
         ))}
       </View>

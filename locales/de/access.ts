@@ -66,7 +66,7 @@ export const legal: typeof en.legal = {
       },
       {
         heading: 'Berechtigungen',
-        text: 'Kamera und Mediathek dienen nur den Fotos, die Sie hinzufügen. Der Kalender dient nur den Terminen Ihres Schlags. Erinnerungen entstehen auf dem Gerät. Jede Berechtigung können Sie in den Systemeinstellungen widerrufen.',
+        text: 'Kamera und Mediathek dienen nur den Fotos, die Sie hinzufügen. Der Kalender dient nur den Terminen Ihres Schlags. Erinnerungen entstehen auf dem Gerät. Jede Berechtigung können Sie in den Einstellungen des Geräts widerrufen.',
       },
       {
         heading: 'Ihre Rechte',

@@ -5,7 +5,7 @@ export const birds: typeof en.birds = {
   new: 'Neue Taube',
   edit: 'Taube bearbeiten',
   newAncestor: 'Neuer Ahne',
-  addAncestor: 'Nur als Ahne anlegen',
+  addAncestor: 'Nur als Ahnen anlegen',
   ancestorHint: 'Ein Ahne steht nur in Ahnentafeln und zählt nie zu Ihrem Bestand.',
   ancestor: 'Ahne',
   ancestorOnly: 'Nur Ahne',
@@ -152,7 +152,7 @@ export const birds: typeof en.birds = {
 
 export const ancestors: typeof en.ancestors = {
   title: 'Ahnen',
-  add: 'Ahne hinzufügen',
+  add: 'Ahnen hinzufügen',
   empty: 'Keine Ahnen eingetragen',
 };
 
@@ -161,7 +161,7 @@ export const varieties: typeof en.varieties = {
   name: 'Name',
   nameHint: 'Geben Sie einen vorhandenen Namen ein, um beide zusammenzulegen.',
   empty: {
-    title: 'Noch keine eigenen',
+    title: 'Noch nichts Eigenes',
     text: 'Fehlt eine Rasse oder ein Farbenschlag, geben Sie den Namen im Formular einer Taube ein. Hier können Sie ihn später ändern.',
   },
   merge: {

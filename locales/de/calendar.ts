@@ -9,8 +9,8 @@ export const calendar: typeof en.calendar = {
   nextMonth: 'Nächster Monat',
   previousYear: 'Voriges Jahr',
   nextYear: 'Nächstes Jahr',
-  entryCount_one: '{{month}}: {{count}} Termin',
-  entryCount_other: '{{month}}: {{count}} Termine',
+  entryCount_one: '{{month}} · {{count}} Termin',
+  entryCount_other: '{{month}} · {{count}} Termine',
   kinds: { ringing: 'Beringen', hatch: 'Schlupf', show: 'Schau', event: 'Eigener Termin' },
   expectedHatch: 'Schlupf erwartet',
   eggCount_one: '{{count}} Ei',
@@ -33,7 +33,6 @@ export const calendar: typeof en.calendar = {
     example: 'Etwa „Ringe bestellen“',
     delete: '„{{title}}“ löschen?',
   },
-  openSystemSettings: 'Einstellungen des Geräts öffnen',
   link: {
     action: 'Mit Gerätekalender verknüpfen',
     choose: 'Kalender wählen',

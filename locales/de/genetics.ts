@@ -59,7 +59,7 @@ export const genetics: typeof en.genetics = {
     perEgg: 'Die Prozente sind Chancen je Ei, keine Anteile je Nest.',
     fromRecords:
       'Berechnet aus den Farben dieser Tiere und ihrer Verwandten. Gene, auf die Ihr Zuchtbuch keinen Hinweis gibt, gelten als nicht vorhanden.',
-    harmful: 'Schädliche Paarung',
+    harmful: 'Schädliche Verpaarung',
     expected: 'Erwartete Farben',
   },
   risks: {
@@ -120,7 +120,7 @@ export const genetics: typeof en.genetics = {
     conflict:
       'Die Farben der Verwandten widersprechen sich, deshalb blieben einige hier außer Acht: {{genes}}.',
     edit: 'Bekannte Gene eintragen',
-    calculate: 'Paarung berechnen',
+    calculate: 'Verpaarung berechnen',
   },
   confidence: { sure: 'sicher', probable: 'zu {{percent}}', assumed: 'angenommen' },
   reasons: {

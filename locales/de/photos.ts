@@ -11,7 +11,7 @@ export const photos: typeof en.photos = {
   age: 'Alter {{age}}',
   photoOf: 'Foto vom {{date}}',
   position: '{{position}} von {{total}}',
-  previous: 'Vorheriges Foto',
+  previous: 'Voriges Foto',
   next: 'Nächstes Foto',
   onAnotherDevice: 'Foto liegt auf einem anderen Gerät',
   cannotShow: 'Dieses Foto lässt sich nicht anzeigen',
@@ -24,7 +24,6 @@ export const photos: typeof en.photos = {
   dateTitle: 'Datum des Fotos',
   takenOn: 'Aufgenommen am',
   dateHint: 'Aus diesem Datum ergibt sich das Alter der Taube auf dem Foto.',
-  openSettings: 'Einstellungen öffnen',
   errors: {
     cameraDenied:
       'Kein Foto hinzugefügt: Pedigeon darf die Kamera nicht verwenden. Erlauben Sie es in den Einstellungen des Geräts oder wählen Sie ein Foto aus der Mediathek.',

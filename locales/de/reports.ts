@@ -137,8 +137,8 @@ export const reports: typeof en.reports = {
   errors: {
     preview: 'Die Vorschau ließ sich nicht anzeigen.',
     print:
-      'Das Drucken hat nicht geklappt. Prüfen Sie den Drucker und den freien Speicher Ihres Telefons und versuchen Sie es noch einmal.',
+      'Das Drucken hat nicht geklappt. Prüfen Sie den Drucker und den freien Speicher Ihres Geräts und versuchen Sie es erneut.',
     share:
-      'Das PDF ließ sich nicht teilen. Prüfen Sie den freien Speicher Ihres Telefons und versuchen Sie es noch einmal.',
+      'Das PDF ließ sich nicht teilen. Prüfen Sie den freien Speicher Ihres Geräts und versuchen Sie es erneut.',
   },
 };

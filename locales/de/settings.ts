@@ -4,5 +4,5 @@ export const settings: typeof en.settings = {
   title: 'Einstellungen',
   language: 'Sprache',
   theme: 'Darstellung',
-  themes: { light: 'Hell', dark: 'Dunkel', system: 'Wie das Gerät' },
+  themes: { light: 'Hell', dark: 'Dunkel', system: 'Automatisch' },
 };

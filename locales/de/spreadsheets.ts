@@ -212,7 +212,7 @@ export const spreadsheets: typeof en.spreadsheets = {
     unreadable:
       'Diese Datei ist keine Tabelle oder sie ist beschädigt. Wählen Sie eine Excel- oder CSV-Datei.',
     encrypted:
-      'Diese Excel-Datei hat ein Kennwort. Speichern Sie eine Kopie ohne Kennwort und wählen Sie diese.',
+      'Diese Excel-Datei hat ein Passwort. Speichern Sie eine Kopie ohne Passwort und wählen Sie diese.',
     fileTooLarge: 'Diese Datei ist größer als {{limit}} MB. Speichern Sie nur die Taubenliste, ohne Bilder.',
     tooManyRows:
       'Diese Liste hat mehr als {{limit}} Zeilen. Teilen Sie sie auf und importieren Sie die Teile nacheinander.',

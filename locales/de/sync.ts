@@ -10,7 +10,7 @@ export const sync: typeof en.sync = {
   waiting_one: '{{number}} Änderung wartet',
   waiting_other: '{{number}} Änderungen warten',
   willRetry: 'Sie können weiterarbeiten. Die App versucht es von selbst wieder.',
-  staysOff: 'Cloud-Sync bleibt aus. Bitte versuchen Sie es später noch einmal.',
+  staysOff: 'Cloud-Sync bleibt aus. Bitte versuchen Sie es später erneut.',
   stopped: 'Cloud-Sync ist angehalten',
   signedOut:
     'Dieses Gerät hat keinen gültigen Sync-Code mehr, etwa weil der Code ersetzt oder die Cloud-Daten gelöscht wurden. Alle Ihre Einträge sind noch hier.',
@@ -57,7 +57,7 @@ export const sync: typeof en.sync = {
   },
   code: {
     title: 'Sync-Code',
-    show: 'Sync-Code anzeigen',
+    show: 'Sync-Code zeigen',
     showDetail: 'Drucken Sie ihn aus: Ein neues Handy braucht ihn.',
     usage:
       'Öffnen Sie auf Ihrem anderen Gerät Mehr, Einstellungen, „Sync-Code eingeben“ und tippen Sie diesen Code ein.',
@@ -79,7 +79,7 @@ export const sync: typeof en.sync = {
   join: {
     title: 'Sync-Code eingeben',
     intro:
-      'Den Code finden Sie auf Ihrem Ausdruck oder auf Ihrem anderen Gerät unter Mehr, Einstellungen, „Sync-Code anzeigen“.',
+      'Den Code finden Sie auf Ihrem Ausdruck oder auf Ihrem anderen Gerät unter Mehr, Einstellungen, „Sync-Code zeigen“.',
     hint: 'Großschreibung, Leerzeichen und Bindestriche sind egal.',
     wrongLength: 'Ein Sync-Code hat {{length}} Buchstaben und Ziffern in Vierergruppen.',
     submit: 'Weiter',
@@ -135,16 +135,16 @@ export const sync: typeof en.sync = {
   },
   duplicate: {
     badge: 'Ring doppelt',
-    text: 'Ist es dieselbe Taube, vereinen Sie beide. Sonst öffnen Sie eine und berichtigen ihren Ring.',
+    text: 'Ist es dieselbe Taube, legen Sie beide zusammen. Sonst öffnen Sie eine und berichtigen ihren Ring.',
     links: 'Junge:\u00a0{{young}} · Paare:\u00a0{{pairs}} · Einträge:\u00a0{{entries}}',
-    merge: 'Vereinen',
+    merge: 'Zusammenlegen',
     intro: 'Aus beiden wird eine Taube, mit den Jungen, Paaren, Einträgen und Notizen von beiden.',
     introWithChoices:
       'Aus beiden wird eine Taube, mit den Jungen, Paaren, Einträgen und Notizen von beiden. Wählen Sie bei Unterschieden, was stimmt.',
     entered: 'Angelegt am {{time}}',
-    done_one: 'Zu einer Taube vereint',
-    done_other: '{{count}} doppelte Tauben vereint',
-    mergeAll: '{{count}} eindeutige Fälle vereinen',
+    done_one: 'Zu einer Taube zusammengelegt',
+    done_other: '{{count}} doppelte Tauben zusammengelegt',
+    mergeAll: '{{count}} eindeutige Fälle zusammenlegen',
     mergeAllBody:
       'Diese Tauben sind doppelt erfasst, und ihre Angaben widersprechen sich nicht. Jede behält die Jungen, Paare, Einträge und Notizen von beiden.',
     notesTooLong: 'Die Notizen der beiden Tauben {{ring}} sind zusammen zu lang. Kürzen Sie sie zuerst.',
@@ -194,7 +194,7 @@ export const sync: typeof en.sync = {
     showResult: 'Schauergebnis',
     financeEntry: 'Buchung',
     calendarEvent: 'Termin',
-    breeder: 'Züchterdaten',
+    breeder: 'Züchterangaben',
     preferences: 'Zuchteinstellungen',
   },
   fields: {
@@ -229,7 +229,7 @@ export const sync: typeof en.sync = {
     fatherId: 'Vater',
     firstRing: 'Erster Ring',
     fosterPairId: 'Ammenpaar',
-    genotype: 'Erbanlagen',
+    genotype: 'Gene',
     grade: 'Note',
     greyed: 'Abgang',
     greyedAt: 'Abgang am',
@@ -243,7 +243,7 @@ export const sync: typeof en.sync = {
     localUri: 'Datei',
     lostEggs: 'Verlorene Eier',
     marked: 'Markiert',
-    mergedIntoId: 'Vereint mit',
+    mergedIntoId: 'Zusammengelegt mit',
     motherId: 'Mutter',
     name: 'Name',
     nestBoxId: 'Nistzelle',

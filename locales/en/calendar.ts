@@ -7,8 +7,8 @@ export const calendar = {
   nextMonth: 'Next month',
   previousYear: 'Previous year',
   nextYear: 'Next year',
-  entryCount_one: '{{month}}: {{count}} entry',
-  entryCount_other: '{{month}}: {{count}} entries',
+  entryCount_one: '{{month}} · {{count}} entry',
+  entryCount_other: '{{month}} · {{count}} entries',
   kinds: { ringing: 'Ringing', hatch: 'Hatch', show: 'Show', event: 'Own event' },
   expectedHatch: 'Expected hatch',
   eggCount_one: '{{count}} egg',
@@ -31,7 +31,6 @@ export const calendar = {
     example: 'Such as “Order rings”',
     delete: 'Delete “{{title}}”?',
   },
-  openSystemSettings: 'Open system settings',
   link: {
     action: 'Link to device calendar',
     choose: 'Choose a calendar',

@@ -22,7 +22,6 @@ export const photos = {
   dateTitle: 'Date of the photo',
   takenOn: 'Taken on',
   dateHint: 'The bird’s age in the photo follows from this date.',
-  openSettings: 'Open system settings',
   errors: {
     cameraDenied:
       'No photo was added, because Pedigeon may not use the camera. Allow it in the system settings, or choose a photo from your library.',

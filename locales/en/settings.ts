@@ -2,5 +2,5 @@ export const settings = {
   title: 'Settings',
   language: 'Language',
   theme: 'Appearance',
-  themes: { light: 'Light', dark: 'Dark', system: 'Like the phone' },
+  themes: { light: 'Light', dark: 'Dark', system: 'Automatic' },
 };

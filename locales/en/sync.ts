@@ -217,7 +217,7 @@ export const sync = {
     died: 'Chicks that died',
     dose: 'Dose',
     eggs: 'Eggs',
-    email: 'E-mail',
+    email: 'Email',
     expectedHatch: 'Expected hatch',
     fatherId: 'Father',
     firstRing: 'First ring',

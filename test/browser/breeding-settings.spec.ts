@@ -46,9 +46,9 @@ test('counting by ring year makes an 8-month-old bird a youngster', async ({ pho
     records: [makeBird('Y 1', { ringYear: 2026, hatchDate: '2026-03-01' })],
     today: '2026-11-01',
   });
-  await expect(phone.text(/0 youngsters/)).toBeVisible();
+  await expect(phone.text('0 youngsters')).toBeVisible();
   await phone.tab('More', /^Settings/, /^Count as youngsters/);
   await phone.choose(/^Birds of this ring year/);
   await phone.tab('Birds');
-  await expect(phone.text(/1 youngster/)).toBeVisible();
+  await expect(phone.text('1 youngster')).toBeVisible();
 });

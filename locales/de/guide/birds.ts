@@ -47,7 +47,7 @@ export const birdsPages: typeof en.birdsPages = {
     intro: 'Eltern, die nie in Ihrem Schlag waren, legen Sie als Ahnen an. Sie zählen nicht zum Bestand.',
     steps: [
       'Öffnen Sie die Taube und tippen Sie auf den Stift.',
-      'Tippen Sie auf „Vater“ oder „Mutter“, dann auf „Nur als Ahne anlegen“.',
+      'Tippen Sie auf „Vater“ oder „Mutter“, dann auf „Nur als Ahnen anlegen“.',
       'Geben Sie den Ring ein. Auf dieselbe Weise bekommt der Ahne seine eigenen Eltern.',
       'Speichern Sie erst den Ahnen, dann die Taube.',
     ],

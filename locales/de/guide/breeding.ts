@@ -25,7 +25,7 @@ export const breedingPages: typeof en.breedingPages = {
     ],
     notes: [
       'Der voraussichtliche Schlupf liegt 18 Tage nach dem Legedatum, solange Sie ihn nicht ändern.',
-      'Tragen Sie die Ringe des Jahres einmal im „Ringvorrat“ ein (Ringsymbol oben unter „Bruten“). Dann wird immer der nächste freie Ring angeboten.',
+      'Tragen Sie die Ringe des Jahres einmal unter „Bruten“, „Ringvorrat“ ein. Dann wird immer der nächste freie Ring angeboten.',
     ],
   },
   today: {

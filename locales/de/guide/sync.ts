@@ -8,7 +8,7 @@ export const syncPages: typeof en.syncPages = {
     steps: [
       'Öffnen Sie Mehr, dann Einstellungen, und schalten Sie „Cloud-Sync“ ein.',
       'Wählen Sie „Neue Cloud-Kopie anlegen“.',
-      'Tippen Sie auf „Sync-Code anzeigen“ und drucken Sie ihn aus. Geht Ihr Handy verloren, holt nur dieser Code Ihre Daten aus der Cloud zurück.',
+      'Tippen Sie auf „Sync-Code zeigen“ und drucken Sie ihn aus. Geht Ihr Handy verloren, holt nur dieser Code Ihre Daten aus der Cloud zurück.',
     ],
     notes: [
       'Ohne Empfang arbeiten Sie wie gewohnt. Ihre Änderungen warten auf dem Handy und werden gesendet, sobald die App geöffnet ist und eine Verbindung hat.',
@@ -24,7 +24,7 @@ export const syncPages: typeof en.syncPages = {
       'Geben Sie den Code von Ihrem Ausdruck oder Ihrem anderen Gerät ein und tippen Sie auf „Weiter“.',
       'Tippen Sie auf „Verbinden“ und lassen Sie die App offen, bis dort „Auf dem neuesten Stand“ steht.',
     ],
-    notes: ['Sind auf dem Gerät schon Tauben erfasst, werden beide Zuchten zu einer vereint.'],
+    notes: ['Sind auf dem Gerät schon Tauben erfasst, werden beide Zuchten zu einer zusammengelegt.'],
   },
   settleConflicts: {
     title: 'Widersprüche klären',
@@ -33,11 +33,11 @@ export const syncPages: typeof en.syncPages = {
     steps: [
       'Zeigt Mehr ein Ausrufezeichen, öffnen Sie dort „Zu klären“.',
       'Tippen Sie bei einem doppelt geänderten Eintrag auf „Vergleichen“ und wählen Sie für jede Angabe, was stimmt.',
-      'Tippen Sie bei einem doppelten Ring auf „Vereinen“, wenn es dieselbe Taube ist. Sonst öffnen Sie eine der beiden und berichtigen ihren Ring.',
+      'Tippen Sie bei einem doppelten Ring auf „Zusammenlegen“, wenn es dieselbe Taube ist. Sonst öffnen Sie eine der beiden und berichtigen ihren Ring.',
       'Entfernen Sie bei einer Schleife in der Abstammung das falsche Elterntier.',
     ],
     notes: [
-      'Eine vereinte Taube behält die Jungen, Paare, Einträge und Notizen von beiden.',
+      'Eine zusammengelegte Taube behält die Jungen, Paare, Einträge und Notizen von beiden.',
       'Eine überschriebene Änderung steht nur auf dem Gerät, das als zweites abgeglichen hat.',
     ],
   },
@@ -46,7 +46,7 @@ export const syncPages: typeof en.syncPages = {
     intro:
       'Wer Ihren Sync-Code kennt, kann Ihre Daten lesen und ändern. Ersetzen Sie ihn, wenn ein Gerät oder der Ausdruck verloren geht.',
     steps: [
-      'Öffnen Sie Mehr, dann Einstellungen, und tippen Sie auf „Sync-Code anzeigen“.',
+      'Öffnen Sie Mehr, dann Einstellungen, und tippen Sie auf „Sync-Code zeigen“.',
       'Tippen Sie auf „Code ersetzen“ und drucken Sie den neuen aus.',
       'Geben Sie den neuen Code auf Ihren anderen Geräten ein.',
     ],

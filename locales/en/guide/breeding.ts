@@ -25,7 +25,7 @@ export const breedingPages = {
     ],
     notes: [
       'The expected hatch is 18 days after the lay date, until you change it.',
-      'Enter the year’s rings once under “Ring stock”, the ring symbol at the top of Broods. Then the next free ring is always offered.',
+      'Enter the year’s rings once under Broods, “Ring stock”. Then the next free ring is always offered.',
     ],
   },
   today: {
