@@ -47,6 +47,18 @@ test('matches the parent 1.0 to the ring 1', async () => {
   expect(await runCommand(HEADER, '1,,,,', '2,,,1.0,', '3,,,1.0,2.0')).toContain('3,0.25000000');
 });
 
+test.each([
+  ['a younger bird', 'A,2026,cock,,'],
+  ['a hen', 'A,2020,hen,,'],
+])('%s with the ring of the father is no candidate', async (_, line) => {
+  const output = await runCommand(HEADER, line, 'A,2022,cock,,', 'D,2023,hen,A,', 'X,2024,,A,D');
+  expect(output).toContain('X,0.25000000');
+});
+
+test('prints a ring as it is written', async () => {
+  expect(await runCommand(HEADER, '№ 47,,,,')).toContain('№ 47,0.00000000');
+});
+
 test('quotes a ring that contains a comma', async () => {
   expect(await runCommand(HEADER, '"1,0 A",,,,')).toContain('"1,0 A",0.00000000');
 });

@@ -1,8 +1,10 @@
 import type { Parents } from '@/lib/pedigree/numbering';
+import type { Sex } from '@/lib/records';
 import { recognizeHeading, type Field } from '@/lib/spreadsheets/headings';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
+import { parseSexText } from '@/lib/spreadsheets/values/sex';
 import { runsOf } from '@/lib/text/compare';
-import { uniqBy } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 
 export interface PedigreeEntry extends Parents {
   ring: string;
@@ -12,6 +14,7 @@ interface Row {
   rowNumber: number;
   ring: string;
   year: string;
+  sex?: Sex;
   father: string;
   mother: string;
 }
@@ -21,7 +24,9 @@ const REQUIRED_FIELDS = ['ring', 'father', 'mother'] as const;
 const UNKNOWN_PARENT = /^(0+|[^\p{L}\d]*|#?n[./]?a\.?|nan|null|none|unknown|unbekannt)$/iu;
 
 /** Data tools write the ring 12 as `12.0` in a column that has empty cells. */
-const normalizeRing = (ring: string) => runsOf(ring.replace(/^(\d+)\.0$/, '$1')).join(' ');
+const normalizeRing = (ring: string) => runsOf(ring.normalize('NFKC').replace(/^(\d+)\.0$/, '$1')).join(' ');
+
+const parseSex = memoize(parseSexText);
 
 function readRows({ rows }: Sheet): Row[] | undefined {
   const recognizeFields = (index: number) => rows[index]!.map(({ text }) => recognizeHeading(text));
@@ -36,11 +41,12 @@ function readRows({ rows }: Sheet): Row[] | undefined {
     throw new Error(`Row ${headerIndex + 1}: the header has two "${repeatedField}" columns.`);
 
   const [header, ...dataRows] = rows.slice(headerIndex).map((cells, offset): Row => {
-    const readCell = (field: Field) => cells[fields.indexOf(field)]?.text.normalize('NFKC') ?? '';
+    const readCell = (field: Field) => cells[fields.indexOf(field)]?.text ?? '';
     return {
       rowNumber: headerIndex + offset + 1,
       ring: readCell('ring'),
       year: readCell('year'),
+      sex: parseSex(readCell('sex')),
       father: readCell('father'),
       mother: readCell('mother'),
     };
@@ -69,6 +75,11 @@ function assertNoConflict(rowsWithRing: readonly Row[]) {
   }
 }
 
+function canBeParent(candidate: Row, child: Row, field: 'father' | 'mother'): boolean {
+  const isYounger = Number.parseInt(candidate.year) > Number.parseInt(child.year);
+  return candidate !== child && !isYounger && candidate.sex !== (field === 'father' ? 'hen' : 'cock');
+}
+
 /** The birds by id: those with a row in file order, then the parents without a row. */
 export function parsePedigree(sheets: readonly Sheet[]): Map<string, PedigreeEntry> {
   const allRows = sheets.map(readRows).find(Boolean);
@@ -86,13 +97,14 @@ export function parsePedigree(sheets: readonly Sheet[]): Map<string, PedigreeEnt
     const ring = child[field];
     if (!rowsByRing.has(ring) && UNKNOWN_PARENT.test(ring)) return undefined;
     const matches = rowsByRing.get(ring) ?? rowsByNormalizedRing.get(normalizeRing(ring)) ?? [];
-    if (matches.length > 1) {
+    const candidates = matches.length > 1 ? matches.filter((row) => canBeParent(row, child, field)) : matches;
+    if (matches.length > 1 && candidates.length !== 1) {
       const rowNumbers = matches.map(({ rowNumber }) => rowNumber).join(', ');
       throw new Error(
         `Row ${child.rowNumber}: ${field} "${ring}" is ambiguous; it matches rows ${rowNumbers}.`,
       );
     }
-    if (matches[0]) return getRowId(matches[0]);
+    if (candidates[0]) return getRowId(candidates[0]);
     const id = `ring ${normalizeRing(ring)}`;
     if (!rowlessParents.has(id)) rowlessParents.set(id, { ring });
     return id;
