@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
 import { useWording } from '@/hooks/use-wording';
 import { METRICS, type Metric } from '@/lib/figures/metrics';
-import type { PairSeason } from '@/lib/figures/pair-seasons';
+import { isRecordedPair, type PairSeason } from '@/lib/figures/pair-seasons';
 import { findDefaultSeason, GROUPINGS, rankGroups, type Grouping } from '@/lib/figures/ranking';
 import { sumTallies } from '@/lib/figures/tally';
 import type { Loft } from '@/lib/loft/loft';
@@ -62,7 +62,7 @@ export function RankingList({ loft, pairSeasons, header }: RankingListProps) {
         <>
           {header}
           <ChipTabs<Period> options={periodOptions} value={period} onChange={setPeriod} />
-          <TallyCard tally={loftTally} pairSeasonCount={rows.length} />
+          <TallyCard tally={loftTally} pairSeasonCount={rows.filter(isRecordedPair).length} />
           <Section title={t('figures.ranking')}>
             <Segmented
               label={t('figures.groupBy')}

@@ -111,6 +111,7 @@ export function TrendCharts({
     { value: periods.length, label: t('figures.allSeasons') },
   ];
   const weanedRows = seasons.map(({ key, tally, pairSeasonCount }) => {
+    if (pairSeasonCount === 0) return { label: key, value: 0, text: '–' };
     const value = tally.weaned / pairSeasonCount;
     return { label: key, value, text: number(value, 1) };
   });

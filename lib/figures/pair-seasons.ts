@@ -1,21 +1,31 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { difference, groupBy, uniq } from 'es-toolkit';
 
-import { breedingSeasons, broodsOfPairIn, offspringOfPair, pairsBreedingIn } from '@/lib/breeding/offspring';
+import {
+  broodsOfPairIn,
+  listOffspringSeasons,
+  offspringOfPair,
+  offspringOfSeason,
+  pairsBreedingIn,
+} from '@/lib/breeding/offspring';
 import type { Loft } from '@/lib/loft/loft';
 import { broodsOfPair, broodsOfSeason, pairsOfBird, youngOfBrood } from '@/lib/loft/relations';
-import type { Pair } from '@/lib/records';
+import type { Bird, Pair } from '@/lib/records';
 import { compareText } from '@/lib/text/compare';
 import type { Day } from '@/lib/time/day';
 import { inSlices, progressBetween, type OnProgress } from '@/lib/time/slices';
 
 import { buildTally, type Tally } from './tally';
 
+export type Mates = Partial<Pick<Pair, 'cockId' | 'henId'>>;
+
 /** The result of one cock and one hen in one season. Every other figure is a sum of these. */
 export interface PairSeason {
   season: number;
   /** Equal for all pair records of the same two birds. */
   matesKey: string;
-  /** Their latest pair record of the season; `undefined` for the broods of a deleted pair. */
+  /** `undefined` for the broods of a deleted pair. */
+  mates: Mates | undefined;
+  /** Their latest pair record of the season, if they have one. */
   pair: Pair | undefined;
   tally: Tally;
 }
@@ -26,7 +36,9 @@ type TallyJob = () => PairSeason;
 /** The share of the progress bar for listing the jobs. */
 const LISTING_SHARE = 0.1;
 
-const getMatesKey = ({ cockId, henId }: Pair) => `${cockId} ${henId}`;
+const getMatesKey = ({ cockId, henId }: Mates) => `${cockId} ${henId}`;
+
+const getParents = ({ fatherId, motherId }: Bird): Mates => ({ cockId: fatherId, henId: motherId });
 
 function listLivePairJobs(loft: Loft, livePairs: readonly Pair[], season: number, today: Day): TallyJob[] {
   return Object.entries(groupBy(livePairs, getMatesKey)).map(([matesKey, pairs]) => () => {
@@ -34,7 +46,7 @@ function listLivePairJobs(loft: Loft, livePairs: readonly Pair[], season: number
     // Two birds that are paired twice in a season share their offspring without a brood.
     const offspring = new Set(pairs.flatMap((pair) => offspringOfPair(loft, pair, season)));
     const [pair] = pairs.sort((a, b) => compareText(b.startedOn, a.startedOn));
-    return { season, matesKey, pair, tally: buildTally(loft, broods, offspring, today) };
+    return { season, matesKey, mates: pair, pair, tally: buildTally(loft, broods, offspring, today) };
   });
 }
 
@@ -42,9 +54,37 @@ function listDeletedPairJobs(loft: Loft, season: number, today: Day): TallyJob[]
   const orphanedBroods = broodsOfSeason(loft, season).filter(({ pairId }) => !loft.get('pair', pairId));
   return Object.entries(groupBy(orphanedBroods, ({ pairId }) => pairId)).map(([matesKey, broods]) => () => {
     const offspring = broods.flatMap(({ id }) => youngOfBrood(loft, id));
-    return { season, matesKey, pair: undefined, tally: buildTally(loft, broods, offspring, today) };
+    return {
+      season,
+      matesKey,
+      mates: undefined,
+      pair: undefined,
+      tally: buildTally(loft, broods, offspring, today),
+    };
   });
 }
+
+/** For young that have parents but neither a brood nor a pair record, as after a spreadsheet import. */
+function listUnrecordedPairJobs(
+  loft: Loft,
+  livePairs: readonly Pair[],
+  season: number,
+  today: Day,
+): TallyJob[] {
+  const birds = difference(
+    offspringOfSeason(loft, season).filter(({ broodId }) => !loft.get('brood', broodId)),
+    livePairs.flatMap((pair) => offspringOfPair(loft, pair, season)),
+  );
+  const birdsByMates = groupBy(birds, (bird) => getMatesKey(getParents(bird)));
+  return Object.entries(birdsByMates).map(([matesKey, siblings]) => () => {
+    const [mates] = siblings.map(getParents);
+    return { season, matesKey, mates, pair: undefined, tally: buildTally(loft, [], siblings, today) };
+  });
+}
+
+/** Whether the row counts in a mean per pair. Without a pair record or broods, its weaned young are unknown. */
+export const isRecordedPair = ({ pair, tally }: PairSeason): boolean =>
+  pair !== undefined || tally.broods > 0;
 
 export const tallyPair = (loft: Loft, pair: Pair, today: Day): Tally =>
   buildTally(loft, broodsOfPair(loft, pair.id), offspringOfPair(loft, pair), today);
@@ -67,10 +107,14 @@ export async function computePairSeasons(
 ): Promise<PairSeason[]> {
   const jobsBySeason: TallyJob[][] = [];
   await inSlices(
-    breedingSeasons(loft),
+    listOffspringSeasons(loft),
     (season) => {
-      const livePairJobs = listLivePairJobs(loft, pairsBreedingIn(loft, season), season, today);
-      jobsBySeason.push([...livePairJobs, ...listDeletedPairJobs(loft, season, today)]);
+      const livePairs = pairsBreedingIn(loft, season);
+      jobsBySeason.push([
+        ...listLivePairJobs(loft, livePairs, season, today),
+        ...listDeletedPairJobs(loft, season, today),
+        ...listUnrecordedPairJobs(loft, livePairs, season, today),
+      ]);
     },
     progressBetween(onProgress, 0, LISTING_SHARE),
   );

@@ -82,6 +82,22 @@ test('offspring without a brood count once if their parents were paired twice in
   expect(await listRanking(records, 'pair', 'offspring')).toEqual([[1, 'C 1 × H 1', 1]]);
 });
 
+describe('imported young without a pair record', () => {
+  const bird = makeBird('Y 1', { ringYear: 2025, fatherId: first.cock.id, motherId: first.hen.id });
+
+  test('count for their parents, as in the offspring report', async () => {
+    expect(await listRanking([first.cock, first.hen, bird], 'pair', 'offspring')).toEqual([
+      [1, 'C 1 × H 1', 1],
+    ]);
+  });
+
+  test('do not lower the young weaned per pair', async () => {
+    const loft = loftOf([...first.records, bird]);
+    const groups = rankGroups(loft, await computePairSeasons(loft, TODAY), 'pair', 'weaned');
+    expect(groups).toMatchObject([{ firstSeason: 2025, lastSeason: 2026, pairSeasonCount: 1 }]);
+  });
+});
+
 test('a cock is credited with the young of all his mates', async () => {
   const otherPair = copyPair(first.pair, { henId: second.hen.id });
   const broods = [first.pair, otherPair].map((pair) => makeBrood(pair, '2026-05-01', { hatched: 2 }));

@@ -3,7 +3,7 @@ import type { Pair } from '@/lib/records';
 import { compareText } from '@/lib/text/compare';
 
 import { computeMetric, type Metric } from './metrics';
-import type { PairSeason } from './pair-seasons';
+import { isRecordedPair, type Mates, type PairSeason } from './pair-seasons';
 import { sumTallies, type Tally } from './tally';
 
 export const GROUPINGS = ['pair', 'cock', 'hen', 'breed'] as const;
@@ -16,11 +16,13 @@ export const CROSS_KEY = 'mixed breeds';
 export interface Group {
   /** A `matesKey`, a bird id, a breed id, a season, or one of the keys above. */
   key: string;
+  /** The birds of the group's latest row. */
+  mates: Mates | undefined;
   /** The group's latest pair record. */
   pair: Pair | undefined;
   firstSeason: number;
   lastSeason: number;
-  /** Each pair counts once for each of its seasons. */
+  /** Each recorded pair counts once for each of its seasons. */
   pairSeasonCount: number;
   tally: Tally;
 }
@@ -34,15 +36,17 @@ export interface RankedGroup extends Group {
 function groupPairSeasons(pairSeasons: readonly PairSeason[], getKey: (row: PairSeason) => string): Group[] {
   const groups = new Map<string, Group>();
   for (const row of pairSeasons) {
-    const { season, pair, tally } = row;
+    const { season, mates, pair, tally } = row;
+    const pairSeasonCount = isRecordedPair(row) ? 1 : 0;
     const key = getKey(row);
     const group = groups.get(key);
     if (group) {
       group.firstSeason = season;
-      group.pairSeasonCount += 1;
+      group.pair ??= pair;
+      group.pairSeasonCount += pairSeasonCount;
       group.tally = sumTallies([group.tally, tally]);
     } else {
-      groups.set(key, { key, pair, firstSeason: season, lastSeason: season, pairSeasonCount: 1, tally });
+      groups.set(key, { key, mates, pair, firstSeason: season, lastSeason: season, pairSeasonCount, tally });
     }
   }
   return [...groups.values()];
@@ -52,12 +56,12 @@ function groupPairSeasons(pairSeasons: readonly PairSeason[], getKey: (row: Pair
 export const groupBySeason = (pairSeasons: readonly PairSeason[]): Group[] =>
   groupPairSeasons(pairSeasons, ({ season }) => String(season));
 
-function getGroupKey(loft: Loft, { matesKey, pair }: PairSeason, grouping: Grouping): string {
+function getGroupKey(loft: Loft, { matesKey, mates }: PairSeason, grouping: Grouping): string {
   if (grouping === 'pair') return matesKey;
-  if (grouping === 'cock') return pair?.cockId ?? UNKNOWN_KEY;
-  if (grouping === 'hen') return pair?.henId ?? UNKNOWN_KEY;
-  const cockBreedId = loft.get('bird', pair?.cockId)?.breedId;
-  const henBreedId = loft.get('bird', pair?.henId)?.breedId;
+  if (grouping === 'cock') return mates?.cockId ?? UNKNOWN_KEY;
+  if (grouping === 'hen') return mates?.henId ?? UNKNOWN_KEY;
+  const cockBreedId = loft.get('bird', mates?.cockId)?.breedId;
+  const henBreedId = loft.get('bird', mates?.henId)?.breedId;
   if (cockBreedId && henBreedId && cockBreedId !== henBreedId) return CROSS_KEY;
   return cockBreedId ?? henBreedId ?? UNKNOWN_KEY;
 }
