@@ -1,3 +1,4 @@
+import { toggleGreyed } from '@/lib/birds/actions';
 import { deleteFinanceEntry } from '@/lib/finances/actions';
 import { changed } from '@/lib/loft/action';
 import { wordingIn } from '@/lib/text/wording';
@@ -43,6 +44,23 @@ describe('departures', () => {
         ...PRICE,
       },
     ]);
+  });
+
+  test('a sale that is entered again after restoring an older backup counts once', async () => {
+    const { store, run, createSale, getBird, getEntries } = await createLoft();
+    const unsoldBird = getBird();
+    await run(createSale());
+    await store.commit(() => [unsoldBird], { imported: 'stamped' });
+    await run(createSale());
+    expect(getEntries()).toMatchObject([{ id: getBird().saleEntryId }]);
+  });
+
+  test('a bird that came back and is sold on another day has two incomes', async () => {
+    const { run, birdId, createSale, getEntries } = await createLoft();
+    await run(createSale());
+    await run(toggleGreyed(birdId));
+    await run(createSale({ date: '2026-05-30' }));
+    expect(getEntries()).toHaveLength(2);
   });
 
   test('a new price and date update the same entry', async () => {

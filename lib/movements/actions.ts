@@ -1,8 +1,10 @@
 import { ringWithYear } from '@/lib/birds/ring';
-import { changed, deletion, existing, newRecord, removed, type Action } from '@/lib/loft/action';
+import { findBirdsByPriceEntry } from '@/lib/finances/actions';
+import { listFinanceEntries } from '@/lib/finances/totals';
+import { changed, deletion, existing, removed, upserted, type Action } from '@/lib/loft/action';
 import type { Bird, DepartureReason } from '@/lib/records';
 import { message, Refusal, type TextKey } from '@/lib/text/message';
-import type { Day } from '@/lib/time/day';
+import { yearOf, type Day } from '@/lib/time/day';
 
 import type { Price } from './forms';
 
@@ -65,14 +67,20 @@ const saveBirdWithPrice =
       return [bird, changed(entry, { ...price, date: followsBird && date ? date : entry.date })];
     }
     if (!date) throw createDateRefusal('movements.errors.priceNeedsDate');
-    const newEntry = newRecord('financeEntry', newId(), {
-      ...price,
-      date,
-      type,
-      category,
-      note: ringWithYear(bird),
-    });
-    return [changed(bird, { [linkField]: newEntry.id }), newEntry];
+    const note = ringWithYear(bird);
+    // Restoring an older version of the bird leaves its entry unlinked, and a second one would count twice.
+    const unlinkedEntry = listFinanceEntries(loft, yearOf(date)).find(
+      (other) =>
+        other.date === date &&
+        other.category === category &&
+        other.note === note &&
+        findBirdsByPriceEntry(loft, other.id).length === 0,
+    );
+    const id = unlinkedEntry?.id ?? newId();
+    return [
+      changed(bird, { [linkField]: id }),
+      upserted(loft, 'financeEntry', id, { ...price, date, type, category, note }),
+    ];
   };
 
 /** `contactId` is kept only if the bird was sold or given away, and `price` only if it was sold. */
