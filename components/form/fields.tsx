@@ -11,7 +11,6 @@ import { pickOption, type OptionChoice } from '@/components/ui/option-sheet';
 import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app-context';
-import { usePalette } from '@/context/theme-context';
 import { useWording } from '@/hooks/use-wording';
 
 export interface BoundProps<Values extends FieldValues, Parsed> {
@@ -41,7 +40,7 @@ export function useBound<Value, Values extends FieldValues, Parsed>(props: Bound
 
 type Keypad = Pick<
   TextInputProps,
-  'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'autoComplete' | 'autoFocus' | 'multiline' | 'placeholder'
+  'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'autoComplete' | 'autoFocus' | 'multiline'
 >;
 
 export function TextField<Values extends FieldValues, Parsed>(props: BoundProps<Values, Parsed> & Keypad) {
@@ -60,7 +59,6 @@ export function TextField<Values extends FieldValues, Parsed>(props: BoundProps<
         aria-label={label}
         value={value ?? ''}
         onChangeText={change}
-        placeholderTextColor={usePalette()['muted-foreground']}
         // A multiline input grows, so that the sheet scrolls its caret above the keyboard.
         scrollEnabled={!keypad.multiline}
         textAlignVertical={keypad.multiline ? 'top' : 'center'}

@@ -26,6 +26,11 @@ const conflictingBirds = [
   makeBird('D 9 24 AB 1', { origin: 'Kassel' }),
 ];
 
+async function openJudgedBird({ phone }: TourDriver) {
+  await phone.role('searchbox').fill(judgedBird.ringNumber);
+  await phone.row(judgedBird.ringNumber).press('Enter');
+}
+
 async function visitBirds(tour: TourDriver) {
   await tour.inspectState('guide.tutorial.step');
   await tour.pressAndInspect('guide.tutorial.skip', 'tabs.birds');
@@ -36,11 +41,16 @@ async function visitBirds(tour: TourDriver) {
   await tour.visitSheet('birds.fields.fatherId', 'birds.addAncestor');
   await tour.selectOption('sex.hen');
   await tour.pressAndInspect('common.close', 'common.discard.title');
+  await tour.pressButtons('common.discard.agree');
+  await openJudgedBird(tour);
+  await tour.pressButtons('common.edit');
+  await tour.visitSheet('common.delete', 'birds.delete.grey');
+  await tour.pressButtons('common.close');
+  await tour.pressAndInspect('birds.leftTheFlock', 'birds.addReason');
 }
 
 async function visitBirdDetail(tour: TourDriver) {
-  await tour.phone.role('searchbox').fill(judgedBird.ringNumber);
-  await tour.phone.row(judgedBird.ringNumber).press('Enter');
+  await openJudgedBird(tour);
   await tour.inspectState('birds.tabs.pedigree');
   await tour.inspectTab('birds.tabs.details');
   await tour.visitSheet('movements.addArrival', 'movements.arrivalOf');
@@ -51,8 +61,7 @@ async function visitBirdDetail(tour: TourDriver) {
   await tour.visitSheet('photos.dateTitle');
   await tour.pressButtons('common.close');
   await tour.visitScreen('birds.findMate', 'mates.inbreeding');
-  await tour.pressAndInspect('birds.leftTheFlock', 'birds.addReason');
-  await tour.pressButtons('birds.addReason');
+  await tour.pressButtons('birds.leftTheFlock', 'birds.addReason');
   await tour.inspectOption('movements.reasons.sold', 'movements.saleHint');
 }
 
