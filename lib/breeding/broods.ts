@@ -30,13 +30,10 @@ export const saveBrood =
 export const deleteBrood =
   (id: string): Action =>
   (loft, { confirm }) => {
-    const young = youngOfBrood(loft, id);
-    const count = young.length;
+    const count = youngOfBrood(loft, id).length;
     confirm(deletion(message('broods.delete.title'), count > 0 && message('broods.delete.young', { count })));
-    return [
-      removed(existing(loft, 'brood', id)),
-      ...young.map((bird) => changed(bird, { broodId: undefined })),
-    ];
+    // The young keep `broodId`, so that they return with the brood if a sync conflict restores it.
+    return [removed(existing(loft, 'brood', id))];
   };
 
 const changeBrood =

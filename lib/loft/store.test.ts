@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { deleteBird, saveBird, setSex, toggleMark } from '@/lib/birds/actions';
 import { flockCount } from '@/lib/birds/flock';
+import { findBirds } from '@/lib/birds/roster';
 import { makeBrood, makePairInBox } from '@/test/support/breeding-loft';
 import { makeBird, openTestLoft } from '@/test/support/test-loft';
 
@@ -104,12 +105,12 @@ describe('after a restart', () => {
     expect((await restartLoft(storage)).all('brood')).toHaveLength(1);
   });
 
-  test('5,000 birds, 4,800 of them greyed, are complete and count as a flock of 200', async () => {
+  test('5,000 birds, 4,800 of them greyed, are all listed and count as a flock of 200', async () => {
     const { storage, run } = await openTestLoft();
     const notes = 'ü'.repeat(300);
     await run(() => range(5000).map((index) => makeBird(`A ${index}`, { greyed: index >= 200, notes })));
     const loft = await restartLoft(storage);
-    expect(loft.all('bird')).toHaveLength(5000);
+    expect(findBirds(loft, () => true)).toHaveLength(5000);
     expect(flockCount(loft, '2026-06-01').total).toBe(200);
   });
 });

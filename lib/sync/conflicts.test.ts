@@ -1,7 +1,10 @@
 import { deleteBird } from '@/lib/birds/actions';
+import { deleteBrood } from '@/lib/breeding/broods';
+import { youngOfBrood } from '@/lib/loft/relations';
 import { saveDeparture } from '@/lib/movements/actions';
 import { deleteShow } from '@/lib/shows/actions';
 import { createSyncedPair } from '@/test/cloud/support/test-network';
+import { makeBrood, makePairInBox } from '@/test/support/breeding-loft';
 import { createLinkedResult } from '@/test/support/entry-records';
 import { make, makeBird } from '@/test/support/test-loft';
 
@@ -119,6 +122,15 @@ describe('keeping a record that the other device deleted', () => {
     const { phone, conflict } = await commitConcurrently(records, editNotes, deleteBird(BIRD.id));
     await phone.store.commit(restoreFields(conflict, ['deleted']));
     expect(phone.loft.all('photo')).toEqual([]);
+  });
+
+  test('restores a brood with its young', async () => {
+    const brood = makeBrood(makePairInBox('1').pair, '2026-05-01', { hatched: 1 });
+    const records = [brood, { ...BIRD, broodId: brood.id }];
+    const editBrood = patchRecord(brood.id, { notes: 'Strong chick' });
+    const { phone, conflict } = await commitConcurrently(records, editBrood, deleteBrood(brood.id));
+    await phone.store.commit(restoreFields(conflict, ['deleted']));
+    expect(youngOfBrood(phone.loft, brood.id)).toHaveLength(1);
   });
 
   test('restores the results of a show', async () => {

@@ -190,6 +190,25 @@ describe('with a stored bird', () => {
     expect(device.loft.everything().map(contentOf)).toEqual([contentOf(bird)]);
   });
 
+  test('undo keeps the father of an imported bird that was edited since', async () => {
+    const father = makeBird('F 1', { sex: 'cock' });
+    const child = makeBird('C 1', { fatherId: father.id });
+    const saved = await importRecords([father, child], 'restore');
+    await device.run(() => [changed(child, { marked: true })]);
+    await device.store.undo(saved);
+    expect(device.loft.get('bird', father.id)).toBeDefined();
+  });
+
+  test('undo keeps exactly the imported ancestors of a bird that was added since', async () => {
+    const grandfather = makeBird('G 1', { sex: 'cock' });
+    const father = makeBird('F 1', { sex: 'cock', fatherId: grandfather.id });
+    const importedBirds = [grandfather, father, makeBird('X 1', { fatherId: father.id })];
+    const saved = await importRecords(importedBirds, 'restore');
+    await device.addBird('C 1', { fatherId: father.id });
+    await device.store.undo(saved);
+    expect(importedBirds.filter(({ id }) => device.loft.get('bird', id))).toEqual([grandfather, father]);
+  });
+
   test('an import is undoable until it has been undone', async () => {
     const saved = await importRecords([{ ...bird, notes: 'file' }, makeBird('B 2')], 'restore');
     expect(canUndoImport(device.loft, saved)).toBe(true);

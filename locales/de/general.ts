@@ -34,8 +34,9 @@ export const common: typeof en.common = {
   addNamed: '„{{name}}“ hinzufügen',
   undo: 'Rückgängig',
   undone: 'Rückgängig gemacht',
-  undoSkipped_one: 'Ein Eintrag wurde inzwischen geändert und bleibt, wie er ist.',
-  undoSkipped_other: '{{count}} Einträge wurden inzwischen geändert und bleiben, wie sie sind.',
+  undoSkipped_one: 'Ein Eintrag wurde inzwischen geändert oder verwendet und bleibt, wie er ist.',
+  undoSkipped_other:
+    '{{count}} Einträge wurden inzwischen geändert oder verwendet und bleiben, wie sie sind.',
   unexpected: 'Etwas ist schiefgegangen. Ihre Daten sind unverändert. Bitte versuchen Sie es erneut.',
   gone: {
     title: 'Diesen Eintrag gibt es nicht mehr',

@@ -70,7 +70,7 @@ export const transfer: typeof en.transfer = {
   undo: {
     label: 'Letzten Import rückgängig machen',
     title: 'Import rückgängig machen?',
-    text: 'Einträge, die der Import angelegt hat, werden entfernt, und geänderte werden zurückgesetzt. Was Sie seitdem bearbeitet haben, bleibt.',
+    text: 'Einträge, die der Import angelegt hat, werden entfernt, und geänderte werden zurückgesetzt. Was Sie seitdem bearbeitet haben, bleibt samt den dafür nötigen Einträgen.',
     confirm: 'Rückgängig machen',
   },
   snapshots: {

@@ -32,8 +32,8 @@ export const common = {
   addNamed: 'Add “{{name}}”',
   undo: 'Undo',
   undone: 'Undone',
-  undoSkipped_one: 'One record has changed since and was left as it is.',
-  undoSkipped_other: '{{count}} records have changed since and were left as they are.',
+  undoSkipped_one: 'One record was changed or used since and was left as it is.',
+  undoSkipped_other: '{{count}} records were changed or used since and were left as they are.',
   unexpected: 'Something went wrong. Your records are unchanged. Please try again.',
   gone: { title: 'This record is gone', text: 'It has been deleted, here or on another of your devices.' },
   discard: {

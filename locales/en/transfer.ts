@@ -67,7 +67,7 @@ export const transfer = {
   undo: {
     label: 'Undo the last import',
     title: 'Undo the import?',
-    text: 'Records that the import added are removed, and those that it changed are put back. What you have edited since stays.',
+    text: 'Records that the import added are removed, and those that it changed are put back. What you have edited since stays, and so do the records that it needs.',
     confirm: 'Undo import',
   },
   snapshots: {
