@@ -96,7 +96,7 @@ test('the system date picker sets a calendar day', async () => {
   fireEvent.press(await findButton('Add bird'));
   fireEvent.press(await findButton('Hatch date: Choose'));
   if (Platform.OS === 'android') {
-    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening));
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening));
   } else {
     fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, lateEvening);
     fireEvent.press(await findButton('Done'));
