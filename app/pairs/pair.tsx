@@ -59,7 +59,7 @@ export function PairScreen({ route }: ScreenProps<'Pair'>) {
       title={boxName(loft.get('nestBox', pair.nestBoxId), wording) ?? t('pairs.one')}
       subtitle={dotted(
         t(active ? 'pairs.active' : 'pairs.ended'),
-        t('pairs.since', { date: day(pair.startedOn) }),
+        t('pairs.since', { date: day(pair.startedOn, 'short') }),
       )}
       actions={<HeaderEdit form={<PairForm pair={pair} onDeleted={navigation.goBack} />} />}
     >

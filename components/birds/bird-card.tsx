@@ -8,7 +8,7 @@ import { cx } from '@/components/ui/cx';
 import { DottedText } from '@/components/ui/dotted-text';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useIsLargeText } from '@/components/ui/use-large-text';
+import { useIsLargeText } from '@/components/ui/use-layout';
 import { useGo } from '@/hooks/use-go';
 import { useLoftValue } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';

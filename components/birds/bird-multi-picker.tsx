@@ -12,7 +12,7 @@ import { NoMatches } from '@/components/ui/no-matches';
 import { ChoiceRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { openSheet } from '@/components/ui/sheet-stack';
-import { useIsLargeText } from '@/components/ui/use-large-text';
+import { useIsLargeText } from '@/components/ui/use-layout';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';

@@ -56,7 +56,7 @@ export function BirdSummary({ bird }: { bird: Bird }) {
             </View>
           </View>
           {hatchDate && (
-            <DottedText parts={[t('birds.hatchedOn', { date: day(hatchDate) }), age && say(age)]} />
+            <DottedText parts={[t('birds.hatchedOn', { date: day(hatchDate, 'short') }), age && say(age)]} />
           )}
           {greyed && (
             <Badge

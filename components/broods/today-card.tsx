@@ -7,13 +7,13 @@ import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { DottedText } from '@/components/ui/dotted-text';
 import { IconTile } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useLoft } from '@/hooks/use-loft';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
-import { dotted } from '@/lib/birds/labels';
 import { placeOf } from '@/lib/breeding/labels';
 import { hatchDayOf } from '@/lib/breeding/nest';
 import { dueOn, openTasks, type Task } from '@/lib/breeding/tasks';
@@ -45,7 +45,7 @@ function TaskRow({ task, place }: { task: Task; place: string }) {
         <IconTile icon={ICONS[kind]} />
         <View className="flex-1">
           <Text variant="strong">{t(`tasks.${kind}.title`, { count })}</Text>
-          <Text variant="muted">{dotted(place, age)}</Text>
+          <DottedText parts={[place, age]} />
           {late > 0 && (
             <Text className="font-semibold text-sm text-destructive">{t('tasks.late', { count: late })}</Text>
           )}
@@ -54,6 +54,7 @@ function TaskRow({ task, place }: { task: Task; place: string }) {
       <Button
         label={t(`tasks.${kind}.action`)}
         spoken={`${t(`tasks.${kind}.action`)}: ${place}`}
+        className="min-w-scaled-88"
         onPress={() => record(task, place)}
       />
     </View>

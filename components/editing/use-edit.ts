@@ -105,7 +105,7 @@ function createEditing({ store, access, device }: App, { t, say }: Wording) {
         const answers = choices.map((value, index) => ({
           value,
           label: value.label,
-          variant: index === 0 && choices.length > 1 ? undefined : ('soft' as const),
+          variant: index === 0 && choices.length > 1 ? undefined : ('secondary' as const),
         }));
         const chosen = await ask({ title, body: [], answers });
         if (chosen) await attempt(chosen.action, { done: t('common.recorded', { what: chosen.label }) }, []);

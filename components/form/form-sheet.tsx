@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { CappedText } from '@/components/ui/capped-text';
 import { Sheet } from '@/components/ui/sheet';
 import { useDismiss } from '@/components/ui/sheet-stack';
-import { useIsLargeText } from '@/components/ui/use-large-text';
+import { useIsCompactLayout } from '@/components/ui/use-layout';
 import { useBaseVersions } from '@/hooks/use-base-versions';
 import { useWording } from '@/hooks/use-wording';
 import type { Action } from '@/lib/loft/action';
@@ -38,7 +38,7 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
   const { t, say } = useWording();
   const { commit } = useEdit();
   const dismiss = useDismiss();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   const baseVersions = useBaseVersions();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
@@ -95,7 +95,7 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
         </CappedText>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {!isLargeText && saveAndNextButton}
+        {!isCompact && saveAndNextButton}
         <Button
           label={saveLabel ?? t('common.save')}
           className="max-w-full grow-[3]"
@@ -108,8 +108,8 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetPr
   return (
     <Sheet title={title} hasChanges={isDirty} footer={footer}>
       {children}
-      {/* With large text, a second button in the footer would leave no height for the fields. */}
-      {isLargeText && saveAndNextButton}
+      {/* In a compact layout, a second row of buttons in the footer would leave no height for the fields. */}
+      {isCompact && saveAndNextButton}
       {remove && (
         <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={confirmRemoval} />
       )}

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { ControlLabel } from '@/components/ui/capped-text';
 import { Card, CardHead } from '@/components/ui/card';
 import { DottedText } from '@/components/ui/dotted-text';
-import { useIsLargeText } from '@/components/ui/use-large-text';
+import { useIsLargeText } from '@/components/ui/use-layout';
 import { useGo } from '@/hooks/use-go';
 import { useLoft } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';

@@ -7,9 +7,10 @@ import { ColourSwatch } from '@/components/birds/wing-swatch';
 import { PairSwatches } from '@/components/genetics/pair-colours';
 import { Card } from '@/components/ui/card';
 import { cx } from '@/components/ui/cx';
+import { DottedText } from '@/components/ui/dotted-text';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useIsLargeText } from '@/components/ui/use-large-text';
+import { useIsLargeText } from '@/components/ui/use-layout';
 import { useGo } from '@/hooks/use-go';
 import { useLoftValue } from '@/hooks/use-loft';
 import { useWording } from '@/hooks/use-wording';
@@ -35,13 +36,13 @@ function BreederRow({ bird, isInCouple, showBreed }: BreederRowProps) {
   const wording = useWording();
   const go = useGo();
   const isLargeText = useIsLargeText();
-  const detail = useLoftValue((loft) => {
+  const details = useLoftValue((loft) => {
     const bestResult = findBestResult(loft, bird.id);
-    return dotted(
+    return [
       showBreed && breedName(loft, bird.breedId, wording.language),
       colourName(loft, bird.colourId, wording.language),
       bestResult && formatGrade(bestResult, wording),
-    );
+    ];
   });
   return (
     <Pressable
@@ -58,7 +59,7 @@ function BreederRow({ bird, isInCouple, showBreed }: BreederRowProps) {
             {isInCouple && ringShowsYear(bird) ? shortRing(bird) : ringWithYear(bird)}
           </Text>
         </View>
-        {detail ? <Text variant="muted">{detail}</Text> : null}
+        <DottedText parts={details} />
       </View>
     </Pressable>
   );

@@ -8,7 +8,7 @@ import type { Tone } from '@/theme/palette';
 import { ControlLabel } from './capped-text';
 import { cx } from './cx';
 import { Icon } from './icon';
-import { useIsLargeText } from './use-large-text';
+import { useIsLargeText } from './use-layout';
 import { usePress, type OnPress } from './use-press';
 
 const VARIANTS = {

@@ -14,7 +14,7 @@ import { cx } from './cx';
 import { Icon } from './icon';
 import { Text } from './text';
 import { TINTS, type Tint } from './tints';
-import { useIsLargeText } from './use-large-text';
+import { useIsCompactLayout } from './use-layout';
 import { usePress, type OnPress } from './use-press';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 py-2';
@@ -29,9 +29,9 @@ interface RowContentProps {
   children?: ReactNode;
 }
 
-/** Decoration, so it gives up its width to large text. */
+/** Decoration, so it gives up its width in a compact layout. */
 export function IconTile({ icon, tint = 'good' }: { icon: LucideIcon; tint?: Tint }) {
-  if (useIsLargeText()) return null;
+  if (useIsCompactLayout()) return null;
   return (
     <View className={cx('h-10 w-10 items-center justify-center rounded-xl', TINTS[tint].ground)}>
       <Icon icon={icon} tone={TINTS[tint].tone} />

@@ -1,17 +1,16 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '@/hooks/use-wording';
 
 import { IconButton } from './button';
 import { CappedText } from './capped-text';
-import { useIsLargeText } from './use-large-text';
+import { useIsLargeText, useIsNarrowScreen } from './use-layout';
 
 /** On a narrow screen and when it is long, the title is smaller, so that it fits between the icon buttons. */
-const NARROW_SCREEN_WIDTH = 360;
 const LONG_TITLE_LENGTH = 17;
 
 interface ScreenProps {
@@ -33,7 +32,7 @@ export function Screen({ title, subtitle, actions, toolbar, footer, children }: 
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState((stack) => stack.routes[0]?.key === key);
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const hasFullWidthSubtitle = useIsLargeText() || (isNarrow && isFirst);
   const subtitleText = subtitle ? (
     <CappedText variant="muted" fontSize={14} maxScale={1.4}>

@@ -2,12 +2,13 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
 
+import { usePalette } from '@/context/theme-context';
 import { useWording } from '@/hooks/use-wording';
 import { MAX_LINE } from '@/lib/records/fields';
 
 import { IconButton } from './button';
 import { Icon } from './icon';
-import { useIsLargeText } from './use-large-text';
+import { useIsLargeText } from './use-layout';
 
 interface SearchInputProps {
   label: string;
@@ -25,12 +26,13 @@ export function SearchInput({ label, value, onChange }: SearchInputProps) {
         aria-label={label}
         // A placeholder cannot wrap.
         placeholder={useIsLargeText() ? t('common.search') : label}
+        placeholderTextColor={usePalette()['muted-foreground']}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_LINE}
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 font-normal text-[1rem] text-foreground placeholder:text-muted-foreground web:outline-none"
+        className="min-h-12 min-w-0 flex-1 font-normal text-[1rem] text-foreground placeholder-shown:text-foreground web:outline-none"
       />
       {value !== '' && <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />}
     </View>

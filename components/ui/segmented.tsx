@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useFontScale } from '@/context/theme-context';
@@ -6,10 +7,17 @@ import { cx } from './cx';
 import type { Option } from './option';
 import { Text } from './text';
 
-/** Upper bounds, in points at the default text size. */
+/** Estimates in points at the default text size. */
 const CHARACTER_WIDTH = 8;
 const SEGMENT_PADDING = 18;
-const SURROUNDING_PADDING = 64;
+const SURROUNDING_PADDING = 36;
+
+/** Segments are equally wide if the longest label allows it. If they must wrap, an even count fills two columns. */
+function getMinWidthPercent(segmentWidths: number[], availableWidth: number) {
+  const segmentCount = segmentWidths.length;
+  if (Math.max(...segmentWidths) * segmentCount <= availableWidth) return Math.floor(100 / segmentCount);
+  return segmentCount > 2 && segmentCount % 2 === 0 && sum(segmentWidths) > availableWidth ? 50 : 0;
+}
 
 interface SegmentedProps<Value> {
   label: string;
@@ -20,11 +28,11 @@ interface SegmentedProps<Value> {
 
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
   const availableWidth = useWindowDimensions().width - SURROUNDING_PADDING;
-  const maxLabelLength = Math.max(...options.map((option) => option.label.length));
-  const segmentWidth = maxLabelLength * CHARACTER_WIDTH * useFontScale() + SEGMENT_PADDING;
-  // Segments are equally wide if the longest label allows it. Otherwise each is sized by its label.
-  const minWidthPercent =
-    segmentWidth * options.length <= availableWidth ? Math.floor(100 / options.length) : 0;
+  const fontScale = useFontScale();
+  const segmentWidths = options.map(
+    (option) => option.label.length * CHARACTER_WIDTH * fontScale + SEGMENT_PADDING,
+  );
+  const minWidthPercent = getMinWidthPercent(segmentWidths, availableWidth);
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-xl bg-muted p-0.5">
       {options.map((option) => {

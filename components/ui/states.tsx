@@ -10,7 +10,7 @@ import { CappedText } from './capped-text';
 import { cx } from './cx';
 import { Icon } from './icon';
 import { Text } from './text';
-import { useIsLargeText } from './use-large-text';
+import { useIsLargeText } from './use-layout';
 
 interface EmptyStateProps {
   icon: LucideIcon;
