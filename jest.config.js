@@ -28,6 +28,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     node('unit', ['<rootDir>/{lib,locales,dev,functions,theme}/**/*.test.ts']),

@@ -26,8 +26,14 @@ async function main() {
       // NativeWind drops the phone styles unless the working directory is the project root.
       cwd: __dirname,
       stdio: 'inherit',
-      // Offline mode needs neither a network nor an Expo account.
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+      env: {
+        // Offline mode needs neither a network nor an Expo account.
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        // The URL of a lazy bundle cannot point outside the project root.
+        EXPO_NO_METRO_LAZY: '1',
+        ...process.env,
+      },
     },
   );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Keyboard, View, type ViewProps } from 'react-native';
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -56,6 +56,7 @@ export function List<Item>(props: ListProps<Item>) {
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }

@@ -10,7 +10,7 @@ import {
 import { LOCI, WILD_TYPE, type LocusId } from '@/lib/genetics/loci';
 import { expressColour, expressGenotype, isSamePhenotype } from '@/lib/genetics/phenotype';
 import { memoize } from 'es-toolkit';
-import type { Random } from 'random-js';
+import type Random from 'random-js';
 
 /** What a demo bird inherits. Only its colour is recorded, so the app has to infer the genotype. */
 export interface Heredity {

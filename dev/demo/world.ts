@@ -2,7 +2,8 @@ import { newRecord } from '@/lib/loft/action';
 import type { FieldsOf, LoftRecord, RecordOf, RecordType } from '@/lib/records';
 import type { Day } from '@/lib/time/day';
 import type { Language } from '@/locales';
-import { MersenneTwister19937, Random } from 'random-js';
+
+import { createRandom } from './random';
 
 export interface DemoOptions {
   birds: number;
@@ -13,7 +14,7 @@ export interface DemoOptions {
 }
 
 export function createWorld({ birds, seed, today, language = 'en' }: DemoOptions) {
-  const random = new Random(MersenneTwister19937.seed(seed));
+  const random = createRandom(seed);
   const records: LoftRecord[] = [];
   return {
     size: birds,

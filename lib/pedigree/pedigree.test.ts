@@ -16,7 +16,7 @@ const english = wordingIn('en');
 const createPedigree = (notation) => getPedigree(loftOf(makePedigree(notation)));
 
 async function describeBird(notation, wording = english) {
-  const result = (await createPedigree(notation).analyzeBird('X'));
+  const result = await createPedigree(notation).analyzeBird('X');
   return [formatInbreeding(result, wording), formatCompleteness(result, wording)];
 }
 
@@ -66,9 +66,9 @@ describe('coefficient and completeness', () => {
 describe('a deleted ancestor', () => {
   async function analyzeAfterDeletion() {
     const { loft, run } = await openLoft(HALF_SIBLING_MATING);
-    (await getPedigree(loft).analyzeBird('X'));
+    await getPedigree(loft).analyzeBird('X');
     await run(() => [removed(loft.get('bird', 'A'))]);
-    return (await getPedigree(loft).analyzeBird('X'));
+    return await getPedigree(loft).analyzeBird('X');
   }
 
   test('still links its young', async () => {
@@ -83,7 +83,7 @@ describe('a deleted ancestor', () => {
 describe('a cycle', () => {
   test('is named without the birds that only descend from it', async () => {
     const loft = loftOf(makePedigree('X=S+m S=A+? A=B+? B=A+?'));
-    const { cycleIds } = (await getPedigree(loft).analyzeBird('X'));
+    const { cycleIds } = await getPedigree(loft).analyzeBird('X');
     expect(formatCycle(loft, cycleIds, english)).toContain(': A (2024) → B (2024) → A (2024).');
   });
 
@@ -97,14 +97,14 @@ describe('a cycle', () => {
 describe('the cache', () => {
   test('survives an edit that changes no parent', async () => {
     const { loft, run } = await openLoft(HALF_SIBLING_MATING);
-    const result = (await getPedigree(loft).analyzeBird('X'));
+    const result = await getPedigree(loft).analyzeBird('X');
     await run(() => [changed(loft.get('bird', 'A'), { marked: true })]);
-    expect((await getPedigree(loft).analyzeBird('X'))).toBe(result);
+    expect(await getPedigree(loft).analyzeBird('X')).toBe(result);
   });
 
   test('is invalidated when an ancestor loses a parent', async () => {
     const { loft, run } = await openLoft(HALF_SIBLING_MATING);
-    (await getPedigree(loft).analyzeBird('X'));
+    await getPedigree(loft).analyzeBird('X');
     await run(() => [changed(loft.get('bird', 'S'), { fatherId: undefined })]);
     expect((await getPedigree(loft).analyzeBird('X')).coefficient).toBe(0);
   });

@@ -1,4 +1,5 @@
 import { removed } from '@/lib/loft/action';
+import { conflictLedger } from '@/lib/sync/ledgers';
 import { createDailySnapshot, DAILY_SNAPSHOT_COUNT } from '@/lib/transfer/snapshots';
 import { openTransferDevice, restartDevice, restartWithDamagedTable } from '@/test/support/transfer-device';
 
@@ -94,4 +95,12 @@ test.each([
   device.photoFiles.set('photos/orphan.jpg', Uint8Array.of(1));
   await runCleanupOverDays(dayCount);
   expect(hasPhotoFile('photos/orphan.jpg')).toBe(expected);
+});
+
+test('keeps the file while a sync conflict is open', async () => {
+  await deletePhotoRecord();
+  const conflict = { id: photo.id, losingVersion: photo, fields: ['deleted'] };
+  await device.store.receive(() => ({ ledgers: [conflictLedger.put(conflict)] }));
+  await runCleanupOverDays(365);
+  expect(hasPhotoFile()).toBe(true);
 });

@@ -5,6 +5,7 @@ import { defineLedger } from '@/lib/loft/ledger';
 import type { LoftStore } from '@/lib/loft/store';
 import { isOfType, type StoredRecord } from '@/lib/records';
 import { moment } from '@/lib/records/fields';
+import { conflictLedger } from '@/lib/sync/ledgers';
 import { breathe } from '@/lib/time/slices';
 import { BACKGROUND_SLICE_MS, visitBatches } from '@/lib/transfer/batches';
 import type { TransferDependencies } from '@/lib/transfer/dependencies';
@@ -62,6 +63,8 @@ async function excludeSnapshotPhotos(files: Files, paths: string[]): Promise<str
 export async function removeUnusedPhotoFiles({ store, files, media, clock }: TransferDependencies) {
   const loft = await store.whenOpen();
   if (!media || store.state.getState().damage.length) return;
+  // Settling a conflict can restore a deleted bird with its photos.
+  if (store.ledger(conflictLedger).size > 0) return;
   await lockPhotoFiles(async () => {
     const storedPaths = await media.listIds();
     if (!storedPaths.length) return;

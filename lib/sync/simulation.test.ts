@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
-import { createRandom, runSimulation } from '@/test/cloud/support/simulation';
+import { createRandom } from '@/dev/demo/random';
+import { runSimulation } from '@/test/cloud/support/simulation';
 import { createMemoryNetwork } from '@/test/cloud/support/test-network';
 
 const RUN_COUNT = 1000;

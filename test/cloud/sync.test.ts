@@ -1,6 +1,7 @@
 import { range, sortBy } from 'es-toolkit';
 
 import { demoLoft } from '@/dev/demo';
+import { createRandom } from '@/dev/demo/random';
 import { recordSchemas } from '@/lib/records';
 import { deriveCredentials } from '@/lib/sync/code';
 import { serializeRecord } from '@/lib/sync/documents';
@@ -12,7 +13,7 @@ import {
   createEmulatorNetwork,
   disconnectFromEmulators,
 } from './support/emulator';
-import { createRandom, runSimulation } from './support/simulation';
+import { runSimulation } from './support/simulation';
 
 const listRecords = (device) => sortBy(device.loft.everything(), ['id']);
 const createDocument = () => serializeRecord(makeBird('A 1'), { writeId: 'write-1', baseUpdatedAt: null });

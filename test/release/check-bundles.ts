@@ -10,7 +10,15 @@ const PLATFORMS = ['ios', 'android'];
 const readOutputFile = (path: string) => readFileSync(`${OUTPUT_DIRECTORY}/${path}`, 'utf8');
 
 // Without bytecode the bundles can be searched, and the export also works on Arm hosts.
-const exportOptions = ['--no-bytecode', '--no-minify', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+const exportOptions = [
+  '--no-bytecode',
+  '--no-minify',
+  '--max-workers',
+  '2',
+  '--source-maps',
+  '--output-dir',
+  OUTPUT_DIRECTORY,
+];
 execFileSync('expo', ['export', ...PLATFORMS.flatMap((platform) => ['-p', platform]), ...exportOptions]);
 
 const { fileMetadata } = JSON.parse(readOutputFile('metadata.json'));

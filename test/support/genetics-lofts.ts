@@ -1,5 +1,4 @@
-import { MersenneTwister19937, Random } from 'random-js';
-
+import { createRandom } from '@/dev/demo/random';
 import type { Genotype, KnownSex } from '@/lib/genetics/genotype';
 import { LOCI } from '@/lib/genetics/loci';
 import type { Bird, ColourVariety, FieldsOf } from '@/lib/records';
@@ -29,7 +28,7 @@ export const makeChild = (father: Bird, mother: Bird, colourId?: string, fields:
 
 /** An inbred loft with known genotypes, and with gaps in the recorded colours, sexes and parents. */
 export function simulateLoft(seed: number, birdCount: number) {
-  const random = new Random(MersenneTwister19937.seed(seed));
+  const random = createRandom(seed);
   const loci = LOCI.filter(({ id }) => random.bool(['b', 'd', 'C', 'S'].includes(id) ? 0.7 : 0.3));
   const colours = new Map<string, ColourVariety>();
   const truths: { bird: Bird; sex: KnownSex; genotype: Genotype }[] = [];

@@ -1,4 +1,4 @@
-import { MersenneTwister19937, Random } from 'random-js';
+import { createRandom } from '@/dev/demo/random';
 
 import type { Phone } from './phone';
 
@@ -72,7 +72,7 @@ export async function runRandomWalk(
   checkStoredLoft: () => Promise<void>,
 ) {
   const { page } = phone;
-  const random = new Random(MersenneTwister19937.seed(seed));
+  const random = createRandom(seed);
   const history = [];
   let uploadPath = UPLOAD_PATHS[0];
   // A restart can remove the file input before it is answered.

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { groupBy, range, sortBy } from 'es-toolkit';
 import stableStringify from 'fast-json-stable-stringify';
-import { MersenneTwister19937, Random } from 'random-js';
+import type Random from 'random-js';
 
 import { sameContent } from '@/lib/loft/stamp';
 import type { Revision } from '@/lib/loft/tables';
@@ -16,8 +16,6 @@ import { SHORT_TIMER_MS, type TestNetwork } from './test-network';
 const STEP_COUNT = 60;
 const DAY_MS = 86_400_000;
 const CLOCK_OFFSETS_MS = [0, DAY_MS, -DAY_MS];
-
-export const createRandom = (seed: number) => new Random(MersenneTwister19937.seed(seed));
 
 function assertConverged(devices: TestDevice[]) {
   const [expected, ...others] = devices.map(({ loft }) => stableStringify(sortBy(loft.everything(), ['id'])));
