@@ -23,6 +23,9 @@ async function findSeriousViolations(page: Page, ruleIds?: string[]) {
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
 }
 
+test.describe.configure({ timeout: 180_000 });
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test.describe('English, light, 390 px', () => {
   for (const { name, start, visit } of TOUR_SECTIONS) {
     test(`axe finds nothing serious in ${name}`, async ({ phone, page }) => {

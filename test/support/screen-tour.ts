@@ -32,7 +32,7 @@ async function openJudgedBird({ phone }: TourDriver) {
 }
 
 async function visitBirds(tour: TourDriver) {
-  await tour.inspectState('guide.tutorial.step');
+  await tour.inspectTab('tabs.birds', 'guide.tutorial.step');
   await tour.pressAndInspect('guide.tutorial.skip', 'tabs.birds');
   await tour.visitSheet('birds.fields.sex', 'common.all');
   await tour.pressButtons('birds.add');
@@ -50,6 +50,7 @@ async function visitBirds(tour: TourDriver) {
 }
 
 async function visitBirdDetail(tour: TourDriver) {
+  await tour.selectTab('tabs.birds');
   await openJudgedBird(tour);
   await tour.inspectState('birds.tabs.pedigree');
   await tour.inspectTab('birds.tabs.details');
@@ -78,6 +79,7 @@ async function visitPairs(tour: TourDriver) {
   await tour.pressAndInspect('pairs.plan', 'planning.meanInbreeding');
   await tour.visitSheet('planning.settings.title');
   await tour.visitSheet('planning.birds.cock');
+  await tour.pressButtons('common.back');
 }
 
 async function visitBroodsAndCalendar(tour: TourDriver) {
@@ -117,6 +119,7 @@ async function visitTools(tour: TourDriver) {
   await tour.pressAndInspect('varieties.title', 'birds.fields.colourVariety');
   await tour.pressAndInspect('birds.fields.colourVariety', 'varieties.nameHint');
   await tour.pressAndInspect('birds.tabs.genes', 'genetics.editor.colourText');
+  await tour.pressButtons('common.close', 'common.close', 'common.back');
 }
 
 async function visitEntries(tour: TourDriver) {
@@ -143,6 +146,7 @@ async function visitEntries(tour: TourDriver) {
   await tour.inspectState('shows.awards');
   await tour.pressTestId('result');
   await tour.inspectState('shows.germanScale');
+  await tour.pressButtons('common.close', 'common.back', 'common.back');
 }
 
 async function visitSettingsAndGuide(tour: TourDriver) {
@@ -161,11 +165,13 @@ async function visitSettingsAndGuide(tour: TourDriver) {
   await tour.pressAndInspect('guide.title', 'guide.chapters.birds');
   await phone.role('button').nth(2).tap();
   await tour.inspectState('guide.notes');
+  await tour.pressButtons('common.back', 'common.back');
 }
 
 async function visitImports(tour: TourDriver) {
   const { phone } = tour;
   const exportFile = { name: 'loft.json', buffer: createExportSource(records).bytes };
+  await tour.selectTab('tabs.birds');
   await phone.upload(tour.matchText('transfer.backup.restore'), exportFile);
   await tour.inspectState('transfer.preview.comparison');
   await tour.pressButtons('common.close');
@@ -206,16 +212,28 @@ async function visitRepairs(tour: TourDriver) {
   await tour.pressAndInspect('transfer.damage.repair', 'transfer.damage.intro');
 }
 
+type Visit = (tour: TourDriver) => Promise<void>;
+
+const chainVisits =
+  (...visits: Visit[]): Visit =>
+  async (tour) => {
+    for (const visit of visits) await visit(tour);
+  };
+
 /** A tour through the app's screens, sheets and states. Each section starts the app with its own `start`. */
-export const TOUR_SECTIONS: { name: string; start: Start; visit(tour: TourDriver): Promise<void> }[] = [
-  { name: 'birds', start: { records, settings: { gesturesTaught: false } }, visit: visitBirds },
-  { name: 'bird detail', start: { records }, visit: visitBirdDetail },
-  { name: 'pairs', start: { records }, visit: visitPairs },
-  { name: 'broods and calendar', start: { records }, visit: visitBroodsAndCalendar },
-  { name: 'tools', start: { records }, visit: visitTools },
-  { name: 'entries', start: { records }, visit: visitEntries },
-  { name: 'settings and guide', start: {}, visit: visitSettingsAndGuide },
-  { name: 'imports', start: {}, visit: visitImports },
+export const TOUR_SECTIONS: { name: string; start: Start; visit: Visit }[] = [
+  {
+    name: 'tools and birds',
+    start: { records, settings: { gesturesTaught: false } },
+    visit: chainVisits(visitTools, visitBirds),
+  },
+  { name: 'entries and bird detail', start: { records }, visit: chainVisits(visitEntries, visitBirdDetail) },
+  {
+    name: 'pairs, broods and calendar',
+    start: { records },
+    visit: chainVisits(visitPairs, visitBroodsAndCalendar),
+  },
+  { name: 'settings, guide and imports', start: {}, visit: chainVisits(visitSettingsAndGuide, visitImports) },
   { name: 'empty states', start: { access: 'none' }, visit: visitEmptyStates },
   { name: 'repairs', start: { records: conflictingBirds }, visit: visitRepairs },
 ];
