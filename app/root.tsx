@@ -6,7 +6,6 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import { Busy, EmptyState } from '@/components/ui/states';
 import { AppContext, startApp, useApp } from '@/context/app-context';
 import type { Services } from '@/context/services';
 import { ThemeRoot } from '@/context/theme-context';
+import { WordingProvider } from '@/context/wording-context';
 import { useAsync } from '@/hooks/use-async';
 import { useLoftState } from '@/hooks/use-loft';
 import { useSetting } from '@/hooks/use-setting';
@@ -28,7 +28,7 @@ import { fonts } from '@/theme/fonts';
 
 import { Shell } from './shell';
 
-function speak(chosen: Language | undefined) {
+function applyLanguage(chosen: Language | undefined) {
   const language = chosen ?? (getLocales()[0].languageCode === 'de' ? 'de' : 'en');
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }
@@ -57,18 +57,18 @@ function Started() {
 /** The app on the given services. The records start loading at once, beside the fonts. */
 export function createApp(services: Services) {
   void SplashScreen.preventAutoHideAsync();
-  speak(undefined);
-  const starting = startApp(services).then((app) => {
-    const follow = () => speak(app.device.get(languageSetting));
-    app.device.subscribe(follow);
-    follow();
+  applyLanguage(undefined);
+  const appPromise = startApp(services).then((app) => {
+    const applyLanguageSetting = () => applyLanguage(app.device.get(languageSetting));
+    app.device.subscribe(applyLanguageSetting);
+    applyLanguageSetting();
     return app;
   });
-  const started = () => starting;
+  const loadApp = () => appPromise;
 
   return function Root() {
     const [hasFonts, fontFailure] = useFonts(fonts);
-    const { value: app, pending } = useAsync(started);
+    const { value: app, pending } = useAsync(loadApp);
     const isReady = !pending && (hasFonts || fontFailure !== null);
     useEffect(() => watchToday(), []);
     useEffect(() => {
@@ -79,7 +79,7 @@ export function createApp(services: Services) {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <I18nextProvider i18n={i18n}>
+          <WordingProvider>
             {app ? (
               <AppContext value={app}>
                 <Started />
@@ -89,7 +89,7 @@ export function createApp(services: Services) {
                 <CannotOpen failure={{ key: 'storage.cannotOpen' }} />
               </ThemeRoot>
             )}
-          </I18nextProvider>
+          </WordingProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

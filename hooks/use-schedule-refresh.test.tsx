@@ -1,10 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { AppContext } from '@/context/app-context';
-import { i18n } from '@/locales';
 import { make, makeBird } from '@/test/support/test-loft';
 
 import { useScheduleRefresh } from './use-schedule-refresh';
@@ -19,11 +17,7 @@ function renderScheduleRefresh() {
   const refresh = jest.fn(async () => {});
   const addEventListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
   renderHook(() => useScheduleRefresh(refresh), {
-    wrapper: ({ children }) => (
-      <I18nextProvider i18n={i18n}>
-        <AppContext value={app}>{children}</AppContext>
-      </I18nextProvider>
-    ),
+    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
   });
   jest.runOnlyPendingTimers();
   const startUpCallCount = refresh.mock.calls.length;

@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
 
-import { wordingIn, type Wording } from '@/lib/text/wording';
+import { WordingContext } from '@/context/wording-context';
 
-export function useWording(): Wording {
-  const { i18n } = useTranslation();
-  return wordingIn(i18n.language === 'de' ? 'de' : 'en');
-}
+export const useWording = () => use(WordingContext);

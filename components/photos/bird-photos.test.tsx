@@ -1,9 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
 import { SheetStack } from '@/components/ui/sheet-stack';
 import { AppContext } from '@/context/app-context';
-import { i18n } from '@/locales';
 import { openTransferDevice } from '@/test/support/transfer-device';
 
 import { BirdPhotos } from './bird-photos';
@@ -13,13 +11,11 @@ async function renderBirdPhotos(serviceOverrides = {}) {
   const bird = await device.addBird('A 1');
   await device.addPhoto(bird.id);
   render(
-    <I18nextProvider i18n={i18n}>
-      <AppContext value={{ ...device, ...serviceOverrides }}>
-        <SheetStack>
-          <BirdPhotos bird={bird} />
-        </SheetStack>
-      </AppContext>
-    </I18nextProvider>,
+    <AppContext value={{ ...device, ...serviceOverrides }}>
+      <SheetStack>
+        <BirdPhotos bird={bird} />
+      </SheetStack>
+    </AppContext>,
   );
 }
 
