@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, View, type ViewProps } from 'react-native';
 
 interface ListProps<Item> {
@@ -20,6 +20,7 @@ interface ListProps<Item> {
 
 /** The room at the end lets the last row scroll clear of a toast. */
 const PADDING = { paddingHorizontal: 16, paddingBottom: 88 };
+const DRAW_DISTANCE = 150;
 const FROM_THE_TOP = { disabled: true };
 
 /** A layout event can arrive after its row was removed, and FlashList throws on the outdated index. */
@@ -37,6 +38,8 @@ function ListCell({ onLayout, index: _index, ...props }: ViewProps & { index: nu
 /** Draws only the rows in view, however many there are. */
 export function List<Item>(props: ListProps<Item>) {
   const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn } = props;
+  // The rows beyond the viewport mount in a later render, after the visible ones are shown.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
@@ -45,6 +48,7 @@ export function List<Item>(props: ListProps<Item>) {
     <FlashList
       ref={list}
       data={items}
+      drawDistance={drawDistance}
       CellRendererComponent={ListCell}
 
       keyExtractor={keyOf}
