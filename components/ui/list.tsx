@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Keyboard, View, type ViewProps } from 'react-native';
 
 interface ListProps<Item> {
@@ -21,6 +29,8 @@ interface ListProps<Item> {
 /** The room at the end lets the last row scroll clear of a toast. */
 const PADDING = { paddingHorizontal: 16, paddingBottom: 88 };
 const DRAW_DISTANCE = 150;
+/** FlashList keeps a layout for every item that it is given, so it gets more only as the user scrolls. */
+const INITIAL_ITEM_LIMIT = 200;
 const FROM_THE_TOP = { disabled: true };
 
 /** A layout event can arrive after its row was removed, and FlashList throws on the outdated index. */
@@ -40,6 +50,9 @@ export function List<Item>(props: ListProps<Item>) {
   const { items, keyOf, renderItem, kindOf, header, footer, empty, dense, restartOn } = props;
   // The rows beyond the viewport mount in a later render, after the visible ones are shown.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
+  const hasMoreItems = items.length > itemLimit;
+  const data = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
@@ -47,10 +60,11 @@ export function List<Item>(props: ListProps<Item>) {
   return (
     <FlashList
       ref={list}
-      data={items}
+      data={data}
+      onEndReached={() => hasMoreItems && setItemLimit(itemLimit * 4)}
+      onEndReachedThreshold={5}
       drawDistance={drawDistance}
       CellRendererComponent={ListCell}
-
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item }) => <View className={dense ? undefined : 'pb-2'}>{renderItem(item)}</View>}

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { expect, test } from './fixtures';
 import { makePairInBox } from '../support/breeding-loft';
 import { make, makeBird } from '../support/test-loft';
@@ -94,4 +96,13 @@ test('a misspelt breed is merged into the built-in one', async ({ phone }) => {
   await phone.press('Save', 'Merge');
   await phone.tab('Birds');
   await expect(phone.row('AB 1')).toContainText('Show Homer');
+});
+
+test('scrolling reaches the last of 1,000 birds', async ({ phone, page }) => {
+  await phone.start({ records: range(1, 1001).map((serial) => makeBird(`A ${serial}`)) });
+  await phone.row('A 3').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(phone.row('A 1000')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
 });
