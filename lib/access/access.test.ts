@@ -99,6 +99,16 @@ test('a purchase unlocks editing while the server is unreachable', async () => {
   expect(await access.purchase('yearly')).toBe(true);
 });
 
+test('a purchase after the clock was corrected unlocks editing while the server is unreachable', async () => {
+  const { access, billing, setTime } = await openAccess({ status: 'none' });
+  setTime('2030-01-01');
+  await access.noteTime();
+  setTime('2026-06-02');
+  await access.noteTime();
+  billing.purchase.mockResolvedValue(ACTIVE);
+  expect(await access.purchase('yearly')).toBe(true);
+});
+
 test('a cancelled purchase unlocks nothing', async () => {
   const { access, billing } = await openAccess({ status: 'none' });
   billing.purchase.mockResolvedValue('cancelled');

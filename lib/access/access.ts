@@ -108,7 +108,13 @@ export function createAccess({ device, clock, billing, receiptCheck }: AccessNee
     state,
     canEdit,
     plans: () => ask((store) => store.getPlans(), 'plans'),
-    purchase: async (planId: string) => unlock(await ask((store) => store.purchase(planId), 'purchase')),
+    async purchase(planId: string) {
+      const answer = await ask((store) => store.purchase(planId), 'purchase');
+      // An earlier correction of the clock must not count against a period that was paid for just now.
+      if (answer !== 'cancelled' && answer.expiresAt !== cache.answer.expiresAt)
+        await remember({ turnedBackMs: 0 });
+      return unlock(answer);
+    },
     restore: async () => unlock(await ask((store) => store.restore(), 'restore')),
     restoreLegacy: async () => unlock(await ask((store) => store.restoreLegacy(), 'restore')),
     /** Never rejects: an error is no verdict. */

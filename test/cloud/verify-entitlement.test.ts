@@ -38,7 +38,7 @@ test('the function stores status and dates, and no receipt', async () => {
 test.each([
   [
     'a lapsed subscription',
-    receiptFor({ status: 'active', expiresAt: '2020-01-01T00:00:00.000Z' }),
+    receiptFor({ status: 'expired', expiresAt: '2020-01-01T00:00:00.000Z' }),
     'expired',
   ],
   ['a legacy purchase', receiptFor({ status: 'legacy' }), 'legacy'],

@@ -2,9 +2,10 @@ import which from 'which';
 
 export const APP_PORT = Number(process.env.APP_PORT ?? 8190);
 
+// The headless shell comes first, because it opens a page without a browser window's UI.
 const executablePath =
   process.env.CHROMIUM ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
 if (!executablePath) throw new Error('Put Chromium on the PATH, or name its executable in CHROMIUM.');
