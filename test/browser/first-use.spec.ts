@@ -34,8 +34,13 @@ for (const language of LANGUAGES) {
     await phone.press(t('common.save'), t('broods.raise.agree', { hatched: 1 }));
 
     await phone.tab(t('tabs.birds'));
+    const ring = phone.row('AB 3').getByTestId('ring');
+    const getRingX = async () => (await ring.boundingBox()).x;
+    const initialX = await getRingX();
     await swipe(phone.row('AB 3'), -120);
-    await tap(phone.row('AB 3').getByTestId('ring'));
+    // The row slides back after the swipe.
+    await expect.poll(getRingX).toBe(initialX);
+    await tap(ring);
     await expect(phone.row('AB 3').getByTestId('bird-marked')).toBeVisible();
     await phone.tab(t('tabs.more'), t('birds.top.title'));
     await expect(phone.role('heading')).toContainText([t('birds.groups.young'), t('birds.groups.hen')]);
