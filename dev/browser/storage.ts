@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
 
 const OUTGROWN = 'dev/outgrown';
-/** Browsers give AsyncStorage 5 MB; the rest is left to settings and the sign-in. */
-const ROOM_CHARS = 3_000_000;
+/** Browsers give AsyncStorage 5 MB; the rest is left to settings and the sign-in. In characters; the benchmark overrides it. */
+const getLocalStorageLimit = () => Number(localStorage.getItem('dev/localStorageLimit') ?? 3_000_000);
 const database = createStore('pedigeon-storage', 'values');
 
 const roomy: KeyValueStore = {
@@ -25,7 +25,7 @@ const charsOf = (pairs: [string, string][]) => pairs.reduce((sum, [, value]) => 
 async function makeRoomFor(pairs: [string, string][]) {
   if (current() === roomy) return;
   const stored = Object.entries<string>(localStorage).filter(([key]) => /^(loft|device)\//.test(key));
-  if (charsOf(stored) + charsOf(pairs) < ROOM_CHARS) return;
+  if (charsOf(stored) + charsOf(pairs) < getLocalStorageLimit()) return;
   await roomy.multiSet(stored);
   localStorage.setItem(OUTGROWN, 'yes');
   await AsyncStorage.multiRemove(stored.map(([key]) => key));

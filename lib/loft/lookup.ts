@@ -45,12 +45,16 @@ export function lookup<Type extends RecordType, By extends Key>(
       return groups;
     },
     follow(groups, before, after) {
-      for (const key of distinctKeys(before)) {
-        const rest = (groups.get(key) ?? []).filter((record) => record !== before);
-        if (rest.length) groups.set(key, rest);
+      const newKeys = distinctKeys(after);
+      for (const key of new Set([...distinctKeys(before), ...newKeys])) {
+        // A copy, because callers detect a change by the array's identity.
+        const group = groups.get(key)?.slice() ?? [];
+        const oldIndex = before ? group.lastIndexOf(before) : -1;
+        if (oldIndex >= 0) group.splice(oldIndex, 1);
+        if (after && newKeys.includes(key)) group.push(after);
+        if (group.length > 0) groups.set(key, group);
         else groups.delete(key);
       }
-      if (after) for (const key of distinctKeys(after)) groups.set(key, [...(groups.get(key) ?? []), after]);
     },
   };
   registerIndexBuilder((loft) => loft.view(view));
